@@ -18,3 +18,10 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 export function computeModulo(value: number, divisor: number): number {
   return ((value % divisor) + divisor) % divisor;
 }
+
+/** The option at `index`, counting around `options` as often as needed. */
+export function selectCyclically<Option>(options: Option[], index: number): Option {
+  const option = options[computeModulo(index, options.length)];
+  if (option === undefined) throw new RangeError('options must not be empty.');
+  return option;
+}

@@ -8,6 +8,7 @@ export interface LocaleSettings {
 
 /** The examples are for en-GB with a 24-hour clock. */
 export interface DateFormatter {
+  uses24HourClock: boolean;
   /** "23:00" */
   formatTime: (time: ClockTime) => string;
   /** "Mon 11 Jan" */
@@ -38,6 +39,7 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
   );
 
   return {
+    uses24HourClock: locale.uses24HourClock,
     formatTime: (time) => formatTimeOfDay(`2000-01-01T${time}:00Z`),
     formatDate: createFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatLongDate: createFormat({ day: 'numeric', month: 'long', year: 'numeric' }),

@@ -20,8 +20,6 @@ export const habitLogSchema = z.object({
   /** 5 is the best mood. */
   mood: ratingSchema.nullable().default(null),
   note: z.string().max(MAX_NOTE_LENGTH).nullable().default(null),
-  /** The bedtime that the user planned for this day's night. */
-  plannedBedtime: clockTimeSchema.nullable().default(null),
 });
 
 export type HabitLog = z.infer<typeof habitLogSchema>;
