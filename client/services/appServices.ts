@@ -1,0 +1,20 @@
+import type { LocaleSettings } from '@/domain/format/dateFormatter';
+
+import type { Billing } from './billing/billing';
+import type { Clock } from './clock/clock';
+import type { HealthSource } from './health/healthSource';
+import type { Notifier } from './notifier/notifier';
+import type { DateTimePicker } from './picker/dateTimePicker';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+
+/** Everything outside the app's own code. An entry point creates these and passes them to `App`. */
+export interface AppServices {
+  storage: KeyValueStorage;
+  clock: Clock;
+  createId: () => string;
+  getLocale: () => LocaleSettings;
+  DateTimePicker: DateTimePicker;
+  notifier: Notifier;
+  billing: Billing;
+  healthSource: HealthSource;
+}

@@ -1,0 +1,81 @@
+import type { Brief } from '@/domain/brief/brief';
+import type { Night } from '@/domain/nights/night';
+import { listNightRewards } from '@/domain/rewards/rewards';
+import { toCalendarDate, type CalendarDate } from '@/domain/time/calendarDate';
+
+import type { AppContext } from '../appContext';
+import { putItem, readItem } from '../persistence/monthlyCollection';
+import type { Transaction } from '../persistence/storedDocument';
+import { grantRewards } from '../rewards/grantRewards';
+import { advanceQuestsAndStreak } from '../routine/advanceQuestsAndStreak';
+import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
+
+interface SaveNightRequest {
+  night: Night;
+  /** The date that the night had before this edit. */
+  originalDate?: CalendarDate;
+  /** Whether the user has confirmed replacing another night of the same date. */
+  canReplace: boolean;
+}
+
+export type SaveNightResult =
+  { status: 'saved'; night: Night } | { status: 'conflict'; existingNight: Night };
+
+export interface DeletedNight {
+  night: Night;
+  brief: Brief | undefined;
+}
+
+export function saveNight(
+  { database, services }: AppContext,
+  { night, originalDate, canReplace }: SaveNightRequest,
+): Promise<SaveNightResult> {
+  return database.runTransaction(async (transaction) => {
+    const existingNight = await readItem(transaction, nightCollection, night.date);
+    if (existingNight && night.date !== originalDate && !canReplace) {
+      return { status: 'conflict', existingNight };
+    }
+    if (originalDate && originalDate !== night.date) await removeNight(transaction, originalDate);
+    await recordNight(transaction, night, services.clock.getCurrentTime());
+    return { status: 'saved', night };
+  });
+}
+
+/** Stores `night` together with everything that follows from logging it. */
+export async function recordNight(
+  transaction: Transaction,
+  night: Night,
+  now: Date,
+): Promise<void> {
+  await putNight(transaction, night);
+  await grantRewards(transaction, listNightRewards(night, now), now);
+  await advanceQuestsAndStreak(transaction, now);
+}
+
+/** Returns what `restoreNight` needs to undo the deletion. Rewards are not taken back. */
+export function deleteNight({ database }: AppContext, night: Night): Promise<DeletedNight> {
+  return database.runTransaction(async (transaction) => {
+    const brief = await readItem(transaction, briefCollection, night.date);
+    await removeNight(transaction, night.date);
+    return { night, brief };
+  });
+}
+
+/** Returns false, changing nothing, when another night has been logged for the date since. */
+export function restoreNight(
+  { database, services }: AppContext,
+  { night, brief }: DeletedNight,
+): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    if (await readItem(transaction, nightCollection, night.date)) return false;
+    await putNight(transaction, night);
+    if (brief) await putItem(transaction, briefCollection, brief);
+    await advanceQuestsAndStreak(transaction, services.clock.getCurrentTime());
+    return true;
+  });
+}
+
+export function findTodaysNight({ database, services }: AppContext): Promise<Night | undefined> {
+  const today = toCalendarDate(services.clock.getCurrentTime());
+  return database.runTransaction((transaction) => readItem(transaction, nightCollection, today));
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { briefSchema } from '@/domain/brief/brief';
+import { nightSchema, type Night } from '@/domain/nights/night';
+import { getMonthKey, type CalendarDate, type MonthKey } from '@/domain/time/calendarDate';
+
+import {
+  defineMonthlyCollection,
+  listStoredMonths,
+  putItem,
+  removeItem,
+  type MonthlyCollection,
+} from '../persistence/monthlyCollection';
+import type { StoredDocument, Transaction } from '../persistence/storedDocument';
+
+export type NightCounts = Record<MonthKey, number>;
+
+export const nightCollection: MonthlyCollection<Night> = defineMonthlyCollection({
+  name: 'nights',
+  label: 'nights',
+  itemSchema: nightSchema,
+  recoverMonth: recountNights,
+});
+
+export const briefCollection = defineMonthlyCollection({
+  name: 'briefs',
+  label: 'briefs',
+  itemSchema: briefSchema,
+});
+
+/** The number of nights in each month, so that counting and paging need no old month. */
+export const nightCountsDocument: StoredDocument<NightCounts> = {
+  key: 'nightCounts',
+  label: 'list of months',
+  schema: z.record(z.string(), z.int().min(0)),
+  defaultValue: {},
+  async recover(transaction) {
+    for (const month of await listStoredMonths(transaction, nightCollection)) {
+      await recountNights(transaction, month);
+    }
+  },
+};
+
+export async function recountNights(transaction: Transaction, month: MonthKey): Promise<void> {
+  const { length } = await transaction.read(nightCollection.getMonthDocument(month));
+  await transaction.update(nightCountsDocument, (counts) =>
+    counts[month] === length ? counts : { ...counts, [month]: length },
+  );
+}
+
+/** Replaces any night of the same date, and discards that night's brief. */
+export async function putNight(transaction: Transaction, night: Night): Promise<void> {
+  await putItem(transaction, nightCollection, night);
+  await removeItem(transaction, briefCollection, night.date);
+  await recountNights(transaction, getMonthKey(night.date));
+}
+
+export async function removeNight(transaction: Transaction, date: CalendarDate): Promise<void> {
+  await removeItem(transaction, nightCollection, date);
+  await removeItem(transaction, briefCollection, date);
+  await recountNights(transaction, getMonthKey(date));
+}
