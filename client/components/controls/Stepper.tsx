@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { clamp } from '@/domain/math';
+
+import { AppText } from '../display/AppText';
+import { Row } from '../layout/Stack';
+import { IconButton } from './IconButton';
+
+interface StepperProps {
+  /** Names the value for screen readers. */
+  label: string;
+  value: number;
+  valueText: string;
+  maximum: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+/** Adjusts a number from 0 to `maximum`. */
+export function Stepper(props: StepperProps): ReactNode {
+  const { label, value, valueText, maximum, step = 1, onChange } = props;
+  return (
+    <Row isSpread>
+      <IconButton
+        icon="minus"
+        label={`Decrease ${label}`}
+        isDisabled={value <= 0}
+        onPress={() => onChange(clamp(value - step, 0, maximum))}
+      />
+      <AppText variant="figure" aria-live="polite">
+        {valueText}
+      </AppText>
+      <IconButton
+        icon="plus"
+        label={`Increase ${label}`}
+        isDisabled={value >= maximum}
+        onPress={() => onChange(clamp(value + step, 0, maximum))}
+      />
+    </Row>
+  );
+}
