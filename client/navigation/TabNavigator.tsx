@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { useReminders } from '@/hooks/useReminders';
+import { useRoutineDayStart } from '@/hooks/useRoutine';
+import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
+
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** Mounted from the end of onboarding onwards, so it also hosts the effects that need a profile. */
+export function TabNavigator(): ReactNode {
+  useRoutineDayStart();
+  useReminders();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+    >
+      <Tab.Screen name="Today" component={DashboardScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Footnote } from '@/components/display/Headings';
+import { Entrance } from '@/components/layout/Entrance';
+import { NavigationBar } from '@/components/layout/NavigationBar';
+import { Screen } from '@/components/layout/Screen';
+
+import { ProfileSection } from './ProfileSection';
+import { RemindersSection } from './RemindersSection';
+import { SubscriptionRow } from './SubscriptionRow';
+
+export function AppSettingsScreen(): ReactNode {
+  return (
+    <Screen header={<NavigationBar title="Settings" />}>
+      <Entrance>
+        <SubscriptionRow />
+        <ProfileSection />
+        <RemindersSection />
+        <Footnote>
+          Duskwell is a sleep coach, not a medical device. Talk to a doctor about anything that
+          worries you.
+        </Footnote>
+      </Entrance>
+    </Screen>
+  );
+}
