@@ -6,6 +6,7 @@ const moduleNameMapper = {
 const nodeProject = {
   moduleNameMapper,
   testEnvironment: '<rootDir>/tests/support/nodeEnvironment.js',
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
 };
 
 /** Packages that ship syntax that Node does not load, as name prefixes. */
@@ -26,6 +27,7 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/tests/{acceptance,screens}/**/*.test.tsx'],
     moduleNameMapper,
     resolver: 'react-native-reanimated/jest/resolver',
+    fakeTimers: { enableGlobally: true },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupPhone.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

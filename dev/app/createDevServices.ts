@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import { getPhoneLocale } from '@/services/locale/phoneLocale';
+import { NativeDateTimePicker } from '@/services/picker/NativeDateTimePicker';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+
+import { BrowserDateTimePicker } from '../browser/BrowserDateTimePicker';
+import { indexedDbStorage } from '../browser/indexedDbStorage';
+import type { DevSettingsStore } from '../fakes/devSettings';
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+
+const isBrowser = Platform.OS === 'web';
+
+export const deviceStorage: KeyValueStorage = isBrowser ? indexedDbStorage : AsyncStorage;
+
+/** The fakes, plus the phone's own modules, or their stand-ins in the browser preview. */
+export function createDevServices(settings: DevSettingsStore): FakeServices {
+  return {
+    ...createFakeServices(settings, deviceStorage),
+    createId: randomUUID,
+    getLocale: getPhoneLocale,
+    DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
+  };
+}

@@ -1,0 +1,46 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createDevSettings, type DevSettings } from '../fakes/devSettings';
+import type { Scenario } from '../scenarios/scenarios';
+import { seedScenario } from '../scenarios/seedScenario';
+import { createDevServices, deviceStorage } from './createDevServices';
+
+const SETTINGS_KEY = 'dev/settings';
+
+const settings = createDevSettings();
+const services = createDevServices(settings);
+
+/** The app is unmounted while `isRunning` is false. A new `launchCount` remounts it. */
+const session = createStore(() => ({ isRunning: false, launchCount: 0 }));
+
+/** Stops the app, runs `prepare`, and starts the app again from storage. */
+async function restart(prepare?: () => Promise<void>): Promise<void> {
+  session.setState({ isRunning: false });
+  await prepare?.();
+  session.setState(({ launchCount }) => ({ isRunning: true, launchCount: launchCount + 1 }));
+}
+
+/** Replaces all data with `scenario`; null gives a fresh install. */
+function loadScenario(scenario: Scenario | null): Promise<void> {
+  return restart(async () => {
+    settings.setState({ storageFault: 'none' });
+    const keys = await deviceStorage.getAllKeys();
+    const appKeys = keys.filter((key) => key !== SETTINGS_KEY);
+    if (appKeys.length > 0) await deviceStorage.multiRemove(appKeys);
+    if (scenario) await seedScenario(services, scenario);
+  });
+}
+
+/** Launches with the settings of the previous launch, so that a reload keeps the clock. */
+function launch(): Promise<void> {
+  return restart(async () => {
+    const text = await deviceStorage.getItem(SETTINGS_KEY);
+    settings.setState(JSON.parse(text ?? '{}') as Partial<DevSettings>);
+    settings.subscribe((state) => void deviceStorage.setItem(SETTINGS_KEY, JSON.stringify(state)));
+  });
+}
+
+/** What the dev menu, the screenshots and the browser tests can do to the running app. */
+export const devControls = { settings, services, session, launch, restart, loadScenario };
+
+export type DevControls = typeof devControls;

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Entitlement } from '@/services/billing/billing';
+import type { HealthAccess } from '@/services/health/healthSource';
+import type { NotificationPermission } from '@/services/notifier/notifier';
+
+/** The state of the simulated world outside the app. The dev menu and the tests change it. */
+export interface DevSettings {
+  clockOffsetMs: number;
+  storageFault: 'none' | 'writes' | 'reads';
+  /** How the app store behaves. `pending` never answers a purchase. */
+  billingBehavior: 'succeed' | 'cancel' | 'fail' | 'pending' | 'offline' | 'noOffers';
+  /** The subscription on this install. */
+  purchase: Entitlement | null;
+  /** A subscription that the store reveals only to `restore`. */
+  restorablePurchase: Entitlement | null;
+  notificationPermission: NotificationPermission;
+  /** What the user answers to the notification prompt. */
+  notificationAnswer: 'granted' | 'denied';
+  healthAccess: HealthAccess;
+}
+
+export type DevSettingsStore = StoreApi<DevSettings>;
+
+export function createDevSettings(overrides: Partial<DevSettings> = {}): DevSettingsStore {
+  return createStore<DevSettings>(() => ({
+    clockOffsetMs: 0,
+    storageFault: 'none',
+    billingBehavior: 'succeed',
+    purchase: null,
+    restorablePurchase: null,
+    notificationPermission: 'undetermined',
+    notificationAnswer: 'granted',
+    healthAccess: 'granted',
+    ...overrides,
+  }));
+}

@@ -1,0 +1,20 @@
+import { computeNights } from './computeNights';
+import { importFiles } from './importFiles';
+
+const COMMANDS = new Map<string, (paths: string[]) => Promise<unknown>>([
+  ['compute-nights', computeNights],
+  ['import-files', importFiles],
+]);
+
+async function main(): Promise<void> {
+  const [name = '', ...paths] = process.argv.slice(2);
+  const command = COMMANDS.get(name);
+  if (!command)
+    throw new Error(`Usage: npm run inspect -- ${[...COMMANDS.keys()].join('|')} FILE…`);
+  console.log(JSON.stringify(await command(paths), null, 2));
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
