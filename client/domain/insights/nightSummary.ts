@@ -1,0 +1,55 @@
+import { standardDeviation } from 'simple-statistics';
+
+import { sortNights } from './nightSelection';
+import { computeMeanBy, removeFloatError } from './statistics';
+import { computeStagePercent, getSleepMinutes, type Night } from '../nights/night';
+import {
+  computeCircularMean,
+  computeCircularMedian,
+  getSignedDistance,
+  type ClockTime,
+} from '../time/clockTime';
+import { getRecordedTime } from '../time/timestamp';
+
+/** The archetype and sleep age read this many of the latest nights, whatever their dates. */
+export const SUMMARY_NIGHT_COUNT = 30;
+export const GOOD_EFFICIENCY_PERCENT = 85;
+
+/** Each number is an unrounded mean per night, unless its name says otherwise. */
+export interface NightSummary {
+  nightCount: number;
+  medianBedtime: ClockTime;
+  /** The population standard deviation. */
+  bedtimeDeviationMin: number;
+  sleepMin: number;
+  deepPercent: number;
+  remPercent: number;
+  efficiencyPercent: number;
+  awakenings: number;
+  score: number;
+  /** True when more than half of the nights have estimated stages. */
+  stagesEstimated: boolean;
+}
+
+/** Summarizes the latest `SUMMARY_NIGHT_COUNT` of `nights`, or returns null if there are none. */
+export function summarizeLatestNights(nights: Night[]): NightSummary | null {
+  const latestNights = sortNights(nights).slice(-SUMMARY_NIGHT_COUNT);
+  if (latestNights.length === 0) return null;
+
+  const bedtimes = latestNights.map((night) => getRecordedTime(night.bedAt));
+  const meanBedtime = computeCircularMean(bedtimes);
+  const bedtimeDistances = bedtimes.map((bedtime) => getSignedDistance(meanBedtime, bedtime));
+  const estimatedNightCount = latestNights.filter((night) => night.stagesEstimated).length;
+  return {
+    nightCount: latestNights.length,
+    medianBedtime: computeCircularMedian(bedtimes),
+    bedtimeDeviationMin: removeFloatError(standardDeviation(bedtimeDistances)),
+    sleepMin: computeMeanBy(latestNights, getSleepMinutes),
+    deepPercent: computeMeanBy(latestNights, (night) => computeStagePercent(night, 'deepMin')),
+    remPercent: computeMeanBy(latestNights, (night) => computeStagePercent(night, 'remMin')),
+    efficiencyPercent: computeMeanBy(latestNights, (night) => 100 * night.efficiency),
+    awakenings: computeMeanBy(latestNights, (night) => night.awakenings),
+    score: computeMeanBy(latestNights, (night) => night.score),
+    stagesEstimated: estimatedNightCount > latestNights.length / 2,
+  };
+}
