@@ -1,0 +1,20 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Entitlement } from '@shared/entitlement';
+
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export interface ReceiptVerifier {
+  /** Resolves to null for an invalid `receipt`, and rejects when the store is unreachable. */
+  verifyReceipt(receipt: string): Promise<Entitlement | null>;
+}
+
+export interface ServerServices {
+  auth: Auth;
+  firestore: Firestore;
+  clock: Clock;
+  receiptVerifier: ReceiptVerifier;
+}

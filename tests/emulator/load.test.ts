@@ -1,0 +1,40 @@
+import { readBattle, setUpActiveBattle, submitScore } from './support/battles';
+import { runConcurrently, unwrapResult } from './support/clients';
+import { runScheduledExpiry, setServerTime } from './support/server';
+
+const BATTLE_COUNT = 200;
+const DATE = '2027-06-02';
+
+/** Three in four battles are abandoned, so that `expireBattles` reads more than one page. */
+function getScores(index: number): { creatorScore: number; opponentScore: number | null } {
+  return { creatorScore: index % 100, opponentScore: index % 4 === 0 ? 48 : null };
+}
+
+test(`${BATTLE_COUNT} simultaneous battles each end with their own result`, async () => {
+  const fixtures = await runConcurrently(BATTLE_COUNT, () => setUpActiveBattle({ nights: 1 }));
+
+  await setServerTime(`${DATE}T08:00Z`);
+  await Promise.all(
+    fixtures.map(async ({ battleId, creator, opponent }, index) => {
+      const { creatorScore, opponentScore } = getScores(index);
+      unwrapResult(await submitScore(creator, battleId, DATE, creatorScore));
+      if (opponentScore === null) return;
+      unwrapResult(await submitScore(opponent, battleId, DATE, opponentScore));
+    }),
+  );
+  await setServerTime('2027-06-03T12:01Z');
+  await runScheduledExpiry();
+
+  const expectedBattles = fixtures.map(({ creator, opponent }, index) => {
+    const { creatorScore, opponentScore } = getScores(index);
+    const lead = creatorScore - (opponentScore ?? 0);
+    const leader = lead > 0 ? creator : opponent;
+    return {
+      state: 'finished',
+      scores: { [creator.uid]: [creatorScore], [opponent.uid]: [opponentScore] },
+      winnerUid: lead === 0 ? null : leader.uid,
+    };
+  });
+  const battles = fixtures.map(({ creator, battleId }) => readBattle(creator, battleId));
+  expect(await Promise.all(battles)).toMatchObject(expectedBattles);
+}, 300_000);

@@ -1,0 +1,129 @@
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  createUserWithEmailAndPassword,
+  getAuth,
+  signInAnonymously,
+  type Auth,
+} from 'firebase/auth';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setDoc,
+  type Firestore,
+} from 'firebase/firestore';
+import {
+  connectFunctionsEmulator,
+  getFunctions,
+  httpsCallable,
+  type Functions,
+} from 'firebase/functions';
+import { randomUUID } from 'node:crypto';
+
+import { EMULATOR_SUITES } from '@dev/emulators/settings';
+import { encodeFakeReceipt } from '@dev/fakes/fakeReceipt';
+import {
+  CALLABLES,
+  FUNCTIONS_REGION,
+  parseRefusalReason,
+  type CallableName,
+  type CallableRequest,
+  type CallableResult,
+  type Result,
+} from '@shared/callables';
+
+/** One installation of the app: a `firebase` client with its own session. */
+export interface Client {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export interface User extends Client {
+  uid: string;
+  timeZone: string;
+}
+
+export const PASSWORD = 'test-password';
+export const PREMIUM_UNTIL = '2027-07-01T00:00:00.000Z';
+
+export function createClient(): Client {
+  const { projectId, host, ports } = EMULATOR_SUITES.test;
+  const app = initializeApp({ projectId, apiKey: 'demo-key' }, randomUUID());
+  const client = {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+  connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(client.firestore, host, ports.firestore);
+  connectFunctionsEmulator(client.functions, host, ports.functions);
+  return client;
+}
+
+export async function closeClients(): Promise<void> {
+  await Promise.all(getApps().map(deleteApp));
+}
+
+export async function createUser({ nickname = 'Robin', timeZone = 'UTC' } = {}): Promise<User> {
+  const client = createClient();
+  const email = `${randomUUID()}@duskwell.test`;
+  const { user } = await createUserWithEmailAndPassword(client.auth, email, PASSWORD);
+  await setDoc(doc(client.firestore, 'profiles', user.uid), { nickname });
+  return { ...client, uid: user.uid, timeZone };
+}
+
+export async function createAnonymousUser(): Promise<User> {
+  const client = createClient();
+  const { user } = await signInAnonymously(client.auth);
+  return { ...client, uid: user.uid, timeZone: 'UTC' };
+}
+
+export async function createPremiumUser(): Promise<User> {
+  const user = await createUser();
+  unwrapResult(await callFunction(user, 'syncEntitlement', { receipt: createReceipt() }));
+  return user;
+}
+
+export function createReceipt(premiumUntil = PREMIUM_UNTIL, transactionId = randomUUID()): string {
+  return encodeFakeReceipt({ transactionId, premiumUntil });
+}
+
+/** Resolves to the response or the refusal, and rejects on any other failure. */
+export async function callFunction<Name extends CallableName>(
+  client: Client,
+  name: Name,
+  request: CallableRequest<Name>,
+): Promise<CallableResult<Name>> {
+  try {
+    const { data } = await httpsCallable(client.functions, name)(request);
+    return { data: CALLABLES[name].response.parse(data) };
+  } catch (error) {
+    const reason = parseRefusalReason(name, error);
+    if (reason === null) throw error;
+    return { error: reason };
+  }
+}
+
+export function unwrapResult<Data>(result: Result<Data, string>): Data {
+  if ('error' in result) throw new Error(`Expected a response, but got refusal ${result.error}.`);
+  return result.data;
+}
+
+/** The number of results per refusal reason, with responses under `success`. */
+export function countResults(results: Result<unknown, string>[]): Record<string, number> {
+  const counts: Record<string, number> = {};
+  for (const result of results) {
+    const key = 'error' in result ? result.error : 'success';
+    counts[key] = (counts[key] ?? 0) + 1;
+  }
+  return counts;
+}
+
+export function runConcurrently<Value>(
+  taskCount: number,
+  task: (index: number) => Promise<Value>,
+): Promise<Value[]> {
+  return Promise.all(Array.from({ length: taskCount }, (_, index) => task(index)));
+}
