@@ -21,6 +21,7 @@ export async function buildProject(settings: EmulatorSettings): Promise<string> 
     outdir: functionsDirectory,
     bundle: true,
     platform: 'node',
+    loader: { '.ttf': 'base64' },
     external: Object.keys(dependencies),
   });
   await writeJson(path.join(functionsDirectory, 'package.json'), { engines, dependencies });

@@ -2,6 +2,7 @@
 //        tsx dev/emulators/run.ts COMMAND [ARGUMENT…]  runs COMMAND against the test suite
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 
 import { buildProject } from './buildProject';
 import { EMULATOR_SUITES } from './settings';
@@ -38,9 +39,14 @@ async function runEmulators(command: string[]): Promise<number> {
   const cli = spawn('firebase', cliArguments, {
     cwd: await buildProject(settings),
     env: { ...process.env, ...CLI_ENVIRONMENT },
-    stdio: 'inherit',
+    stdio: ['inherit', 'pipe', 'inherit'],
     detached: true,
   });
+  // The functions SDK logs a DEBUG line for every request, and has no setting to turn that off.
+  createInterface(cli.stdout).on('line', (line) => {
+    if (!line.includes('"severity":"DEBUG"')) console.log(line);
+  });
+
   let isInterrupted = false;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => {
@@ -49,7 +55,7 @@ async function runEmulators(command: string[]): Promise<number> {
     });
   }
 
-  await once(cli, 'exit').catch((cause: unknown) => {
+  await once(cli, 'close').catch((cause: unknown) => {
     throw new Error('Cannot start `firebase`. Install the Firebase CLI and Java.', { cause });
   });
   // The CLI exits with 0 after a clean shutdown, which would report an interrupted test as passed.

@@ -4,6 +4,7 @@ import type { CallableRequest, CallableResult } from '@shared/callables';
 
 import { getEntitlementCollection } from '../collections';
 import type { CallerContext } from '../context';
+import { runTransaction } from '../transaction';
 
 /** Moves the subscription of a verified receipt from its previous holder to the caller. */
 export async function syncEntitlement(
@@ -15,7 +16,7 @@ export async function syncEntitlement(
 
   const entitlements = getEntitlementCollection(firestore);
   const callerRef = entitlements.doc(caller.uid);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const current = (await transaction.get(callerRef)).data();
     const holders = await transaction.get(
       entitlements.where('transactionId', '==', verified.transactionId),

@@ -6,6 +6,7 @@ import type { CallableRequest, CallableResult } from '@shared/callables';
 
 import { getBattleCollection, getCreateRequestRef } from '../collections';
 import type { CallerContext } from '../context';
+import { runTransaction } from '../transaction';
 import { enrollCaller, settleCallerBattles } from './enrollment';
 
 const BATTLE_ID_BYTE_COUNT = 16;
@@ -20,7 +21,7 @@ export async function createBattle(
   const battleId = randomBytes(BATTLE_ID_BYTE_COUNT).toString('hex');
 
   await settleCallerBattles(context);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const previousId = (await transaction.get(requestRef)).data()?.battleId;
     const previousBattle = previousId && (await transaction.get(battles.doc(previousId))).data();
     if (previousBattle) return { data: previousBattle };

@@ -6,6 +6,7 @@ import type { Result } from '@shared/callables';
 
 import { getBattleCollection } from '../collections';
 import type { RequestContext } from '../context';
+import { runTransaction } from '../transaction';
 
 type BattleChange<Reason> = (
   battle: Battle,
@@ -22,7 +23,7 @@ export function updateBattle<Reason>(
   change: BattleChange<Reason>,
 ): Promise<Result<Battle, Reason | 'battleNotOpen'>> {
   const battleRef = getBattleCollection(firestore).doc(battleId);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const storedBattle = (await transaction.get(battleRef)).data();
     if (!storedBattle) return { error: 'battleNotOpen' };
 

@@ -3,6 +3,7 @@ import { APP_SCHEME, buildInviteAppLink } from '@shared/battles/inviteLink';
 import type { CallableResponse } from '@shared/callables';
 
 import { FAVICON_URL, HORIZON_SVG } from './artwork';
+import { FONT_FACES } from './fonts';
 import { STYLES } from './styles';
 
 interface Page {
@@ -25,7 +26,7 @@ export function renderInvitePage(
       <h1><bdi>${escapeHtml(nickname)}</bdi> ${challenge}</h1>
       <ol>
         <li><b>Accept in the app</b>Your battle starts the next day.</li>
-        <li><b>Log your sleep</b>No watch needed. Only scores are shared.</li>
+        <li><b>Log your sleep</b>Your friend sees only your scores.</li>
         <li><b>The higher total wins</b>XP, Stardust and bragging rights.</li>
       </ol>`,
     actionHtml: `
@@ -37,8 +38,8 @@ export function renderInvitePage(
 export function renderClosedPage(): string {
   return renderNoticePage(
     'This challenge is no longer open',
-    `It was already answered, withdrawn, or is more than ${INVITE_LIFETIME_HOURS} hours old. ` +
-      'Ask your friend for a new link, or start a battle of your own.',
+    `A link works until it is answered or withdrawn, for up to ${INVITE_LIFETIME_HOURS} hours. ` +
+      'Ask your friend for a new one, or start your own battle.',
     `<a href="${APP_SCHEME}://">Open Duskwell</a>`,
   );
 }
@@ -68,7 +69,7 @@ function renderPage({ title, description, contentHtml, actionHtml }: Page): stri
     <meta property="og:description" content="${escapeHtml(description)}">
     <title>${escapeHtml(title)} · Duskwell</title>
     <link rel="icon" href="${FAVICON_URL}">
-    <style>${STYLES}</style>
+    <style>${FONT_FACES}${STYLES}</style>
   </head>
   <body>
     <header>${HORIZON_SVG}<strong>Duskwell</strong></header>

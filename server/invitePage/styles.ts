@@ -1,4 +1,4 @@
-/** The app's palette and spacing. The page loads no font, so that it stays one small request. */
+/** The app's palette and spacing. */
 export const STYLES = `
 :root {
   color-scheme: dark;
@@ -7,11 +7,11 @@ export const STYLES = `
   --action: #FB923C; --success: #22C55E; --coach: #A78BFA;
   background: var(--background);
   color: var(--text);
-  font: 500 100%/1.4 Nunito, ui-rounded, system-ui, sans-serif;
+  font: 600 100%/1.4 Nunito, ui-rounded, system-ui, sans-serif;
 }
 * { box-sizing: border-box; margin: 0; }
 body { display: flex; flex-direction: column; max-width: 430px; min-height: 100dvh; margin: auto; }
-header { position: relative; flex: 1; min-height: 170px; }
+header { position: relative; flex: 1; min-height: 180px; }
 header svg { position: absolute; width: 100%; height: 100%; }
 header strong { position: absolute; top: 24px; left: 24px; font-size: 1.125rem; font-weight: 800; }
 main { padding: 8px 24px; }
@@ -49,7 +49,7 @@ a:focus-visible { outline: 2px solid var(--text); outline-offset: 3px; }
 small { display: block; margin-top: 16px; color: var(--muted); font-size: .75rem; }
 @media (max-width: 359px) { h1 { font-size: 1.5rem; } }
 @media (min-width: 600px) {
-  :root { display: grid; min-height: 100%; padding: 24px; background: var(--card); }
+  :root { display: grid; min-height: 100%; overflow: auto; padding: 24px; background: var(--card); }
   body {
     width: 430px; min-height: 740px; overflow: clip;
     border: 1px solid var(--border); border-radius: 24px; background: var(--background);

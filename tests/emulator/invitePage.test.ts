@@ -57,6 +57,12 @@ test('an unreadable battle offers a retry', async () => {
   });
 });
 
+test('the function serves the font of the page', async () => {
+  const response = await fetch(`${getFunctionsUrl(EMULATOR_SUITES.test)}/serveInvitePage?font=800`);
+  const trueTypeSignature = 0x00010000;
+  expect(new DataView(await response.arrayBuffer()).getUint32(0)).toBe(trueTypeSignature);
+});
+
 test('POST is not allowed', async () => {
   expect(await fetchPage('0'.repeat(32), 'POST')).toMatchObject({ status: 405 });
 });

@@ -4,6 +4,8 @@ module.exports = {
   roots: ['<rootDir>/tests/emulator'],
   moduleNameMapper: { '^@(shared|dev|tests)/(.*)$': '<rootDir>/$1/$2' },
   setupFilesAfterEnv: ['<rootDir>/tests/emulator/support/setup.ts'],
+  // Babel rewrites each read of an EXPO_PUBLIC_ variable into an import of this ES module.
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
   testTimeout: 120_000,
   // All test files share one database and one server clock.
   maxWorkers: 1,

@@ -1,5 +1,5 @@
 import { readBattle, setUpActiveBattle, submitScore } from './support/battles';
-import { runConcurrently, unwrapResult } from './support/clients';
+import { createUser, runConcurrently, unwrapResult } from './support/clients';
 import { runScheduledExpiry, setServerTime } from './support/server';
 
 const BATTLE_COUNT = 200;
@@ -11,7 +11,15 @@ function getScores(index: number): { creatorScore: number; opponentScore: number
 }
 
 test(`${BATTLE_COUNT} simultaneous battles each end with their own result`, async () => {
-  const fixtures = await runConcurrently(BATTLE_COUNT, () => setUpActiveBattle({ nights: 1 }));
+  // Signing up hundreds of clients at once in one process makes the Auth requests fail.
+  const pairs = [];
+  for (let index = 0; index < BATTLE_COUNT; index++) {
+    const [creator, opponent] = await runConcurrently(2, () => createUser());
+    pairs.push({ creator, opponent });
+  }
+  const fixtures = await Promise.all(
+    pairs.map((pair) => setUpActiveBattle({ nights: 1, ...pair })),
+  );
 
   await setServerTime(`${DATE}T08:00Z`);
   await Promise.all(
