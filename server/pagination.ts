@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 
 /** Yields the results of `query` in pages. The consumer may modify or delete each page. */
 export async function* readPages<Data>(

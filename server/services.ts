@@ -7,7 +7,7 @@ export interface Clock {
   getCurrentTime(): Date;
 }
 
-export interface ReceiptVerifier {
+interface ReceiptVerifier {
   /** Resolves to null for an invalid `receipt`, and rejects when the store is unreachable. */
   verifyReceipt(receipt: string): Promise<Entitlement | null>;
 }

@@ -18,12 +18,12 @@ export function renderInvitePage(
   battleId: string,
   { nickname, nights }: CallableResponse<'getBattleInvite'>,
 ): string {
-  const challenge = `challenges you to a ${nights}-night sleep battle`;
   return renderPage({
-    title: `${nickname} ${challenge}`,
+    title: `${nickname} challenges you to a ${nights}-night sleep battle`,
     description: 'Open Duskwell to accept. The higher total sleep score wins.',
     contentHtml: `
-      <h1><bdi>${escapeHtml(nickname)}</bdi> ${challenge}</h1>
+      <h1><bdi>${escapeHtml(nickname)}</bdi>
+        challenges you to a <span>${nights}-night</span> sleep battle</h1>
       <ol>
         <li><b>Accept in the app</b>Your battle starts the next day.</li>
         <li><b>Log your sleep</b>Your friend sees only your scores.</li>

@@ -16,6 +16,7 @@ header svg { position: absolute; width: 100%; height: 100%; }
 header strong { position: absolute; top: 24px; left: 24px; font-size: 1.125rem; font-weight: 800; }
 main { padding: 8px 24px; }
 h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.2; overflow-wrap: anywhere; }
+h1 span { white-space: nowrap; }
 bdi { color: var(--action); }
 p { margin: 12px 0 24px; color: var(--secondary); }
 ol { display: grid; gap: 16px; margin-top: 24px; padding: 0; list-style: none; counter-reset: step; }

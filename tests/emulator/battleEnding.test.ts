@@ -10,7 +10,7 @@ import {
   type BattleFixture,
 } from './support/battles';
 import { callFunction, createUser, unwrapResult } from './support/clients';
-import { runScheduledExpiry, setServerTime } from './support/server';
+import { runScheduledExpiry, setServerTime, writeDocument } from './support/server';
 
 /** Plays consecutive nights from 2 June. A null score is not submitted. */
 async function playNights(
@@ -106,6 +106,13 @@ describe('an abandoned battle', () => {
     const finishedBattle = await readBattle(creator, battleId);
     await runScheduledExpiry();
     expect(await readBattle(creator, battleId)).toEqual(finishedBattle);
+  });
+
+  test('finishes even if another due battle is malformed', async () => {
+    const { battleId, creator } = await setUpAbandonedBattle();
+    await writeDocument('battles/malformed', { dueAt: { stringValue: '2027-01-01' } });
+    await expect(runScheduledExpiry()).rejects.toMatchObject({ code: 'functions/internal' });
+    expect(await readBattle(creator, battleId)).toMatchObject({ state: 'finished' });
   });
 
   test('is finished by the limit check', async () => {

@@ -16,7 +16,7 @@ import {
   unwrapResult,
   type User,
 } from './support/clients';
-import { createEmptyDocument, findDocumentPaths } from './support/server';
+import { findDocumentPaths, writeDocument } from './support/server';
 
 async function deleteAccount(user: User): Promise<void> {
   unwrapResult(await callFunction(user, 'deleteAccount', {}));
@@ -24,7 +24,7 @@ async function deleteAccount(user: User): Promise<void> {
 
 test('no document names a deleted user', async () => {
   const user = await createPremiumUser();
-  await createEmptyDocument(`coachUsage/${user.uid}`);
+  await writeDocument(`coachUsage/${user.uid}`);
   await setUpPendingBattle({ creator: user });
   await setUpActiveBattle({ opponent: user });
   const forfeited = await setUpActiveBattle({ creator: user });

@@ -3,7 +3,7 @@ import { buildInviteAppLink, buildInvitePageLink } from '@shared/battles/inviteL
 
 import { setUpActiveBattle, setUpPendingBattle } from './support/battles';
 import { createUser } from './support/clients';
-import { createEmptyDocument } from './support/server';
+import { writeDocument } from './support/server';
 
 async function fetchPage(
   battleId: string,
@@ -50,7 +50,7 @@ test.each(['', 'a/b', '0'.repeat(32)])('the ID %p is no longer open', async (bat
 
 test('an unreadable battle offers a retry', async () => {
   const battleId = '1'.repeat(32);
-  await createEmptyDocument(`battles/${battleId}`);
+  await writeDocument(`battles/${battleId}`);
   expect(await fetchPage(battleId)).toEqual({
     status: 503,
     html: expect.stringContaining('Try again'),

@@ -27,8 +27,9 @@ export async function clearDatabase(): Promise<void> {
   await requestFirestore('DELETE', `emulator/${DOCUMENTS_PATH}`);
 }
 
-export async function createEmptyDocument(path: string): Promise<void> {
-  await requestFirestore('PATCH', `${DOCUMENTS_PATH}/${path}`, { fields: {} });
+/** `fields` holds REST API values, such as `{ stringValue: 'text' }`. */
+export async function writeDocument(path: string, fields: object = {}): Promise<void> {
+  await requestFirestore('PATCH', `${DOCUMENTS_PATH}/${path}`, { fields });
 }
 
 /** The paths of the documents, in any collection, whose path or content contains `text`. */
