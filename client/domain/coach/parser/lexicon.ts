@@ -1,0 +1,46 @@
+import { createPhraseIndex } from './phraseIndex';
+import { createSpellingIndex } from './spelling';
+import { stemWord } from './stemWord';
+import { COMMON_WORDS } from './vocabulary/commonWords';
+import {
+  CONTINUATION,
+  FIRST_PERSON,
+  FOLLOW_UP_WORDS,
+  INTENT_RULES,
+  PERIOD_RULES,
+  SMALL_TALK_RULES,
+} from './vocabulary/conversation';
+import { EMERGENCY_RULES } from './vocabulary/emergencies';
+import { HABIT_TOPIC_RULES } from './vocabulary/habitTopics';
+import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
+import { SLEEP_CONTEXT, SLEEP_TOPIC_RULES, SLEEP_WORDS } from './vocabulary/sleepTopics';
+import { BASE_FORMS } from './vocabulary/wordForms';
+
+// The indexes are built when the module loads, so that the first question does not pay for them.
+
+export const TOPIC_RULES = { ...SLEEP_TOPIC_RULES, ...HABIT_TOPIC_RULES };
+
+const rules = [
+  ...Object.values(TOPIC_RULES),
+  ...EMERGENCY_RULES.values(),
+  ...SMALL_TALK_RULES.values(),
+  ...INTENT_RULES.values(),
+  ...PERIOD_RULES.values(),
+  MEDICATION_RULE,
+  MEDICATION_REFERENCE,
+  SLEEP_CONTEXT,
+  SLEEP_WORDS,
+  CONTINUATION,
+  FIRST_PERSON,
+];
+const contextRules = rules.flatMap((rule) => rule.context ?? []);
+const { phrasesByFirstStem, stemsByWord } = createPhraseIndex([...rules, ...contextRules]);
+
+export const PHRASES_BY_FIRST_STEM = phrasesByFirstStem;
+export const FOLLOW_UP_STEMS = new Set(FOLLOW_UP_WORDS.map(stemWord));
+export const KNOWN_STEMS = new Set([
+  ...stemsByWord.values(),
+  ...FOLLOW_UP_STEMS,
+  ...COMMON_WORDS.map(stemWord),
+]);
+export const SPELLING_INDEX = createSpellingIndex([...stemsByWord.keys(), ...BASE_FORMS.keys()]);

@@ -1,0 +1,139 @@
+import type { TopicRules } from './rule';
+
+/** Topics about what the user does, and the conditions that they sleep in. */
+export const HABIT_TOPIC_RULES: TopicRules = {
+  caffeine: {
+    phrases: `
+      caffeine|caffeinated|coffee|espresso|expresso|latte|cappuccino|americano|macchiato|mocha
+      decaf|matcha|tea|cuppa|cola|coke|pepsi|soda|starbucks|nespresso|yerba|guarana|cortado
+      energy drink, red bull, cold brew, flat white, pre workout, mountain dew, dr pepper
+      drink|drinking ~ monster|celsius, cup of joe, last cup, <number>|many cups|monsters
+    `,
+    hints: 'cup|monster|celsius|chocolate|chai|brew|stimulant',
+    exceptions: 'herbal|chamomile|camomile|peppermint|sleepy tea, coffee table',
+  },
+  alcohol: {
+    phrases: `
+      alcohol|alcoholic|booze|boozy|beer|wine|whisky|whiskey|vodka|gin|rum|tequila|bourbon|brandy
+      liquor|cocktail|cider|prosecco|champagne|margarita|martini|lager|ipa|pint|nightcap|drunk
+      tipsy|hangover|sober|sobriety|merlot|pinot|chardonnay, night cap|out, glass of red|white
+      few|couple|<number>|some|many of? drinks, quit|stop|been|after|out|is|do drinking
+      dry january, happy hour, white claw, hung over, i drink <end>, have a drink
+    `,
+    hints: 'drink|drinking|pub|bar|shots|party|hammered|scotch|ale',
+    exceptions: `
+      drink|drinking ~ water|coffee|tea|milk|caffeine|soda|coke|juice|espresso|monster|decaf|bull
+      energy|hot|soft|warm|fizzy drink, coffee|water|tea|caffeine ~ drink, espresso shots
+    `,
+  },
+  exercise: {
+    phrases: `
+      exercise|exercising|workout|gym|cardio|yoga|pilates|crossfit|hiit|jog|jogging|treadmill
+      marathon|peloton|weightlifting|sedentary, work|working out, lift|lifting weights|heavy
+      physical activity, strength|weight training, go for run|walk|swim, spin class, step count
+      morning|evening|night|late|long run|walk|swim|training, more|being|stay active
+    `,
+    hints: `
+      run|running|walk|walking|swim|cycling|bike|hike|lifting|weights|training|sport|stretch
+      football|soccer|tennis|basketball|climbing|boxing|active|activity|fitness|steps, leg day
+    `,
+    exceptions: 'breathing|relaxation exercise, sleep|my|rem cycle, run on|out|through|hot|cold',
+  },
+  stress: {
+    phrases: `
+      stress|stressed|stressful|anxiety|anxious|overthink|overthinking|panic|nervous|overwhelmed
+      burnout|ruminate|rumination|cortisol|dread|worrying|meditate|meditation|unwind|relax|ptsd
+      mind|brain|thoughts|head ~ racing|spinning|busy|buzzing|spiraling, racing|busy mind|thoughts
+      mind|brain|head|thoughts ~ not|never ~ stop|shut|switch|quiet|slow|turn, stop thinking
+      shut|switch|turn|quiet|calm|clear off|down? my? mind|brain|head, calm down, on edge
+      can not switch off, breathing exercise|technique, on my mind, freak out, sunday scaries
+    `,
+    hints: `
+      tense|tension|deadline|exam|pressure|calm|money|bills|boss|interview|replaying|scared|afraid
+      thoughts|journal|journaling, thinking about
+    `,
+    exceptions: 'should i be? worry, to worry about, is ~ worrying <end>, blood pressure',
+  },
+  mood: {
+    phrases: `
+      mood|moody|depressed|depression|sad|sadness|irritable|irritated|grumpy|cranky|grouchy|snappy
+      miserable|unhappy|lonely|emotional|tearful|angry|grief|grieving|unmotivated|ratty
+      feel|feeling|been|am bit? low|down|blue|flat|empty|numb, mental health, snap|snapping at
+      short tempered|fuse, no motivation, i|been|keep crying
+    `,
+    hints: 'happy|happier|happiness|upset|emotion|temper|motivation|frustrated|breakup',
+  },
+  naps: {
+    phrases: `
+      nap|naps|napping|siesta|catnap|powernap, afternoon|daytime|quick|midday snooze|kip|sleep|doze
+      sleep|doze|snooze|kip|lie ~ afternoon|lunch, doze|asleep ~ couch|sofa
+    `,
+    hints: 'sleep in|during the day',
+  },
+  screenTime: {
+    phrases: `
+      screen|screens|scroll|scrolling|doomscroll|doomscrolling|tiktok|instagram|insta|reels|kindle
+      blue light, social media, video game, night mode, on|off|down my phone, phone down|away
+    `,
+    hints: `
+      phone|iphone|smartphone|ipad|tablet|laptop|computer|tv|telly|television|netflix|youtube
+      gaming|gamer|xbox|playstation|ps5|reddit|twitter|facebook|snapchat|texting|device|video
+      electronics|movie|episode|binge|email|twitch, watch shows|series
+    `,
+    exceptions: 'cracked|broken screen',
+  },
+  environment: {
+    phrases: `
+      bedroom|mattress|pillow|duvet|blanket|earplugs|blackout|thermostat|humidifier|bedding
+      white|pink|brown noise, ear plugs, eye|sleep mask, room temperature|temp, sleep environment
+      room ~ hot|cold|warm|cool|bright|dark|noisy|loud|stuffy|dry, hot|cold|warm|cool|dark room
+      too hot|cold|warm|bright|noisy|loud, noisy|noise|neighbor|neighbour, night light
+    `,
+    hints: `
+      room|loud|quiet|sound|music|hot|cold|heat|heatwave|warm|cool|temperature|temp
+      degrees|humid|humidity|fan|ac|aircon|heating|window|curtains|blinds|light|bright|dark|lamp
+      sun|sunlight|streetlight|traffic|roommate|dog|cat|pet|baby|toddler|newborn
+      sheets|sweat|sweaty|freezing|boiling|barking|construction, air conditioning, share a bed
+      partner|husband|wife|boyfriend|girlfriend ~ move|kick|toss|hog|steal|wake
+    `,
+  },
+  travel: {
+    phrases: `
+      jet lag, time zone|difference, red eye, long haul, daylight saving, clock change
+      clocks go back|forward, travel|traveling|travelling, <number> hours ahead|behind
+      fly|flying to|from|back|east|west|home
+    `,
+    hints: `
+      flight|fly|flying|plane|airplane|trip|hotel|abroad|overseas|vacation|holiday|landed|airport
+      layover|airbnb|camping, get back from, away from home
+    `,
+  },
+  shiftWork: {
+    phrases: `
+      night|late|early|day|evening|rotating|swing|split|hour|overnight|morning|my shift
+      shift work|worker|pattern, graveyard|rota|roster, work|working nights|overnight|lates
+      on|doing|off|start nights <end>|and|this|next|for|how|now|so|again, on call, third shift
+      day sleeper, days to|and nights, nights to|and days, work|working at|all|through night
+      off|finish|from work at <number> am, work|working shifts
+    `,
+    hints: 'shift|shifts, sleep in|during the day, daytime sleep',
+    exceptions: 'shift my|it|bedtime|sleep|earlier|later',
+  },
+  meals: {
+    phrases: `
+      eat|eating|snack|meal|dinner|food ~ late|bed|bedtime, late|midnight|bedtime|heavy snack|meal
+      late dinner|eating, empty|full stomach
+    `,
+    hints: `
+      eat|eating|food|meal|dinner|supper|snack|hungry|hunger|diet|sugar|spicy|cheese|carbs|fasting
+      water|milk|hydration|pizza|chamomile|camomile|keto|banana, herbal tea
+    `,
+  },
+  sleepTips: {
+    phrases: `
+      sleep hygiene|tips|advice|hacks|habits|position, wind|winding down, cbti, cbt i
+      bedtime|night|evening|sleep routine|ritual, <start> any|some? tips|advice <end>
+    `,
+    hints: 'smoke|smoking|vape|vaping|nicotine|cigarette|shower|bath|reading|sauna',
+  },
+};

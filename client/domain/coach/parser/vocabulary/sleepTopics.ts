@@ -1,0 +1,180 @@
+import type { Rule, TopicRules } from './rule';
+
+const STRUGGLE = 'trouble|struggle|struggling|difficulty|hard|problem|issue|impossible';
+
+export const SLEEP_WORDS: Rule = {
+  phrases: 'sleep|sleeping|asleep|sleeper|night|nights|kip|shuteye|slumber|rest',
+  exceptions: 'game|match|news|weather|show|won|win|lottery|cook|recipe ~ night|tonight, rest of',
+};
+
+/** Shows that an ambiguous word, such as "run" or "light", is part of a question about sleep. */
+export const SLEEP_CONTEXT: Rule = {
+  phrases: `
+    ${SLEEP_WORDS.phrases}, bed|bedtime|bedroom|tonight|overnight|wake|awake|insomnia|evening
+    tired|rem|deep|nap|snore|dream|affect|impact, my score|numbers|stats|data, keep me up
+    <start> and, what|how about, too late, help|matter|hurt me? <end>, too much|close
+    problem|blame|culprit|cause <boundary>, bad|ok|okay <boundary>, keep waking, cut back|down
+  `,
+  exceptions: SLEEP_WORDS.exceptions,
+};
+
+/** Topics about the user's nights and their measurements. */
+export const SLEEP_TOPIC_RULES: TopicRules = {
+  score: {
+    phrases: `
+      score|scores|efficiency, sleep quality|rating|grade|report|summary, quality of my? sleep
+      rate|grade|review|summarize|summarise my? last? sleep|night, how|what is|do ~ i do last night
+      how is|do my? last? night, how well|good|bad? do|have|am i sleep, how do i do <end>
+      sleep ~ bad|badly|poorly|terribly|terrible|awful|crap|rubbish|horribly|sucks
+      bad|poor|terrible|awful|rough|crap|horrible|rubbish sleep|night, my number|points|rating, get|only <many> <end>|last|today|out
+    `,
+    exceptions: `
+      credit|football|soccer|game|match|test|exam|cricket|nba|nfl|basketball score
+      score ~ game|match|goal|football|movie, fuel|energy efficiency
+    `,
+  },
+  duration: {
+    phrases: `
+      duration|oversleep|undersleep|shortfall|deprived|deprivation, sleep debt|deficit|time|length
+      how much|many|long ~ sleep, how long ~ i asleep, how many hours, hours of sleep|kip|rest
+      enough sleep|hours|rest|kip, sleep ~ enough, sleep too|way? much|little|long|longer|less
+      sleep|get|on only|like|about|for|barely|under|over? <number> hours, total sleep
+      <number> hours ~ enough|ok|okay|bad|fine|night|much, more|less|little|short|no sleep
+      lack|amount of sleep, catch|make up ~ sleep, lost sleep, behind on sleep, barely sleep
+      time asleep, time in bed, all nighter, my hours, sleep more <end>
+    `,
+    hints: 'hours|owe, catch up',
+    exceptions: `
+      how long ~ to|before|until fall|get|go? to? sleep|asleep, hours before|after|ahead|behind
+      how much|many|long ~ deep|rem|light|times, how much do ~ affect|hurt|impact
+      enough|more|less|little|no deep|rem, hours to, many hours ~ screen|phone|flight
+    `,
+  },
+  latency: {
+    phrases: `
+      latency|insomnia|insomniac|sleepless, fall|falling ~ asleep, sleep onset
+      do not get|go? to? sleep until|till|til, let me sleep, try|trying to sleep
+      can|will not i|seem|manage? to? get|go? to? sleep, not able to sleep, get|getting off? to sleep, drift|drop|nod|doze off
+      ${STRUGGLE} time? to? sleep, lie|laying ~ awake, lie|laying in|there|here ~ hours|ages|forever
+      take|took ~ to sleep, take|took ~ to go to sleep, stare|staring at ceiling, wide|still awake
+      toss|tossing and? turn, sleep faster|quicker|quickly|sooner|fast, count sheep, still up
+      sleep will not come, tired but wired, wired but|and tired, not sleepy|tired at|when
+      second wind, ages|forever|hours to sleep, up|awake all night, sleep a wink
+    `,
+    hints: 'keep me up|awake, wired, knock|pass|conk out, switch|shut off',
+    exceptions:
+      'fall back, not sleep through|past|in|enough, fall asleep ~ work|desk|class|meeting|lecture|day|afternoon',
+  },
+  awakenings: {
+    phrases: `
+      awakening|awakenings|wakings|waso|nocturia, back to sleep, back asleep, stay|remain asleep
+      keep|always|constantly|often wake, wake me, sleep through|thru, middle of night
+      wake ~ times|twice|once|often|lot|constantly|repeatedly|randomly|hourly|much|early
+      wake ~ at|around|by <number>, wake ~ night, wake up? every, times ~ wake|up|awake
+      up|awake at|since|around <number> am, up every|twice, up <number> times, night wake
+      broken|interrupted|fragmented|restless|choppy|disturbed|fitful|patchy sleep|night
+      sleep ~ broken|interrupted|fragmented|restless|choppy|disturbed, light sleeper, up and down
+      many|<number>|fewer|less|my wake ups, time awake, awake time, wake ~ before my? alarm
+      up ~ pee|wee|toilet|bathroom|loo, sleep in chunks|bits|bursts|fits, eyes ~ open at <number>
+    `,
+    hints: 'wake|awake|restless|stirring|interruption, pee|wee|toilet|bathroom|loo|bladder',
+    exceptions: `
+      wake up? feeling|still|more? tired|exhausted|groggy|earlier|time|refreshed, wake me? up? time
+      time ~ should ~ wake, want|need|have to wake, sleep through my? alarm
+    `,
+  },
+  deepSleep: {
+    phrases: `
+      deep|deeper|deeply ~ sleep, sleep ~ deep|deeper|deeply, slow wave, sws|nrem, non rem
+      my|more|enough|low|much|little|less|no deep, deep percent|percentage|minutes|stage|number
+      restorative|light|shallow|core|delta sleep, sleep stage|stages|phase, my stages
+      sleep too? light|lightly
+    `,
+    hints: 'deep|stage',
+    exceptions: 'deep breath|breathing',
+  },
+  remSleep: {
+    phrases: 'rem sleep?, rapid eye, r e m, dream|dreaming sleep|stage|phase, sleep cycle',
+    hints: 'dream',
+  },
+  schedule: {
+    phrases: `
+      bedtime|circadian|chronotype|regularity|snooze|snoozing|alarm, body|internal clock
+      sleep|sleeping schedule|pattern|rhythm|timing|window, bed|wake|waking up? time, my schedule
+      what|which|same|best|ideal|different|regular time ~ bed|sleep|wake|up, night owl, early bird
+      when should|do|to ~ bed|sleep|wake, when should|do|to i? get up, morning person
+      bed|sleep|wake|up too|way? late|later|earlier, bed too? early, late|early night, early riser
+      stay up, sleep|lie in <end>|on|at|until|till|weekend|too|late, social jet lag, turn in
+      bed at|by|after|before|past <number>|midnight, sleep at|after|past|until|till midnight|noon
+    `,
+    hints: `
+      schedule|consistent|consistency|inconsistent|regular|irregular|erratic|weekend|timing
+      midnight|saturday|sunday|procrastinate|procrastination, all over the place, get up
+    `,
+    exceptions: 'before|near|around my? bedtime, close to bedtime, set an alarm, fire|car alarm',
+  },
+  trend: {
+    phrases: `
+      trend|trending|progress, am i improving|progressing, get|getting any? better|worse
+      sleep is? improving|declining|changed|worsening <end>|over|or|since|at|this|lately
+      over time, better|worse than ~ last|before|usual|week|month, better or worse, any improvement
+      how is|have|do my|this|last|past week|month|fortnight, how am|have i been? doing
+      week|weekly|month|monthly summary|recap|report|review|overview|average, on track
+      week ~ versus|compare|against ~ week, month ~ versus|compare|against ~ month, downhill
+    `,
+    hints: 'compare|compared|comparison|versus|history|average|pattern, best|worst night',
+    exceptions: 'to|i|can get better, get better sleep|at|rest|deep|rem, fashion|market trend',
+  },
+  fatigue: {
+    phrases: `
+      tired|tiredness|fatigue|fatigued|exhausted|exhaustion|sleepy|sleepiness|drowsy|groggy|weary
+      grogginess|knackered|shattered|drained|lethargic|sluggish|zombie|unrefreshed|unrested|pooped
+      yawn|yawning|foggy|eepy|zonked|narcolepsy, brain fog, worn|wiped|burnt|burned out, run down
+      no|low|zero|more|my|any|of energy, not|never ~ rested|refreshed, on empty|fumes, am beat
+      afternoon|midday|pm|lunch|energy slump|crash|dip, crash ~ afternoon|lunch, stay awake
+      keep my? eyes open, can not focus|concentrate|function, get out of bed, dead on my feet
+      feel|feeling like? dead|death|crap|garbage|trash|rubbish|awful|terrible|wrecked|rough|bad
+      hit by a truck|bus|train, asleep|off ~ work|desk|class|meeting|lecture, sleep inertia
+      can not get|wake up, hard|struggle to get|wake up
+    `,
+    hints: 'energy|rested|refreshed|alert|focus|concentrate|dragging|fog',
+    exceptions: 'flat|car|bike|winter tire, change|rotate my? tire, not tired|sleepy at|when',
+  },
+  snoring: {
+    phrases: `
+      snore|snoring|snorer|apnea|apnoea|osa|snort|gasp|gasping|choke|choking|airway
+      stop|pause|quit|hold ~ breathing|breath, breathing ~ stop|pause, dry mouth, mouth is? dry
+      mouth breathing|breather|tape|open, through my? mouth|nose, chainsaw, saw logs, nasal strips
+    `,
+    hints: 'breathe|breathing|nose|congested|congestion|stuffy|cpap|throat',
+    exceptions: 'breathing exercise|technique, deep|box breathing',
+  },
+  vitals: {
+    phrases: `
+      resting heart|hr|pulse, heart rate|beat, heartbeat|pulse|bpm|hr|rhr|hrv|spo2|sp02|o2|oxygen|saturation|palpitations
+      vitals|oximeter|sats|tachycardia, blood pressure|ox, racing|pounding heart, vital signs
+      heart ~ racing|pounding|fast|slow|thumping|fluttering|skipping|hammering|high|low
+    `,
+    hints: 'heart',
+  },
+  dreams: {
+    phrases: `
+      dream|dreams|dreaming|nightmare|nightmares|sleepwalk|sleepwalking|parasomnia|hallucinate
+      night terror, sleep paralysis|walking|talking, walk|talk|scream|shout in my sleep
+      wake up? ~ paralyzed|paralysed|screaming, wake ~ can not move
+    `,
+    exceptions: 'dream job|car|house|team, like a dream, is a nightmare',
+  },
+  discomfort: {
+    phrases: `
+      headache|migraine|backache|cramp|heartburn|reflux|arthritis|sciatica|tinnitus|rls|bruxism
+      menopause|perimenopause|pregnant|pregnancy, restless|twitchy|jumpy leg, night sweats
+      back|neck|shoulder|hip|knee|head|leg|jaw|feet|stomach ~ pain|hurt|ache|sore|stiff|killing
+      sore|stiff|bad back|neck|shoulder|hip|knee, hot flash|flush, grind|clench my? teeth|jaw
+      teeth grinding, chronic|in pain
+    `,
+    hints: `
+      pain|ache|sore|itch|itchy|sick|ill|flu|fever|cough|covid|allergy|nausea|twitch, my period
+    `,
+  },
+};
