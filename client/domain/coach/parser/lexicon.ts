@@ -2,18 +2,20 @@ import { createPhraseIndex } from './phraseIndex';
 import { createSpellingIndex } from './spelling';
 import { stemWord } from './stemWord';
 import { COMMON_WORDS } from './vocabulary/commonWords';
+import { OFF_TOPIC, SLEEP_CONTEXT, SLEEP_WORDS } from './vocabulary/context';
 import {
   CONTINUATION,
   FIRST_PERSON,
   FOLLOW_UP_WORDS,
   INTENT_RULES,
+  OVERVIEW_QUESTION,
   PERIOD_RULES,
   SMALL_TALK_RULES,
 } from './vocabulary/conversation';
 import { EMERGENCY_RULES } from './vocabulary/emergencies';
 import { HABIT_TOPIC_RULES } from './vocabulary/habitTopics';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
-import { SLEEP_CONTEXT, SLEEP_TOPIC_RULES, SLEEP_WORDS } from './vocabulary/sleepTopics';
+import { SLEEP_TOPIC_RULES } from './vocabulary/sleepTopics';
 import { BASE_FORMS } from './vocabulary/wordForms';
 
 // The indexes are built when the module loads, so that the first question does not pay for them.
@@ -30,6 +32,8 @@ const rules = [
   MEDICATION_REFERENCE,
   SLEEP_CONTEXT,
   SLEEP_WORDS,
+  OFF_TOPIC,
+  OVERVIEW_QUESTION,
   CONTINUATION,
   FIRST_PERSON,
 ];

@@ -1,8 +1,8 @@
 import { PHRASES_BY_FIRST_STEM } from './lexicon';
 import type { PhraseRole, Term } from './phraseIndex';
 import type { Token } from './tokenize';
+import { OFF_TOPIC, SLEEP_CONTEXT } from './vocabulary/context';
 import type { Rule } from './vocabulary/rule';
-import { SLEEP_CONTEXT } from './vocabulary/sleepTopics';
 
 export interface RuleMatch {
   rule: Rule;
@@ -57,9 +57,11 @@ function removeExceptions(matches: RuleMatch[]): RuleMatch[] {
 export function matchRules(tokens: Token[]): RuleMatch[] {
   const matches = removeExceptions(matchPhrases(tokens));
   const matchedRules = new Set(matches.map(({ rule }) => rule));
-  return matches.filter(
-    ({ rule, role }) => role === 'phrases' || matchedRules.has(rule.context ?? SLEEP_CONTEXT),
-  );
+  const isOnTopic = matchedRules.has(SLEEP_CONTEXT) || !matchedRules.has(OFF_TOPIC);
+  return matches.filter(({ rule, role }) => {
+    if (role === 'phrases') return true;
+    return rule.context ? matchedRules.has(rule.context) : isOnTopic;
+  });
 }
 
 export function hasMatch(matches: RuleMatch[], rule: Rule): boolean {

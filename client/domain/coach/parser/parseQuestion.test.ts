@@ -131,6 +131,17 @@ describe('follow-ups', () => {
     expect(parseFollowUp('why did I snore last week', text)).toEqual(parseQuestion(text));
   });
 
+  test('a comparison keeps the topic', () => {
+    expect(parseFollowUp('do I snore', 'is it getting worse?')).toMatchObject({
+      topics: ['snoring'],
+      intent: 'compare',
+    });
+  });
+
+  test('an overview question replaces the topic', () => {
+    expect(parseFollowUp('do I snore', 'how was last night').topics).toEqual(['score']);
+  });
+
   test('off-topic text inherits no topic', () => {
     expect(parseFollowUp('do I snore', 'and the capital of Peru?').topics).toEqual(['unknown']);
   });

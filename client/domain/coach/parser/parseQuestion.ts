@@ -4,16 +4,17 @@ import { FOLLOW_UP_STEMS } from './lexicon';
 import { findFirstCode, hasMatch, matchRules, type RuleMatch } from './matchRules';
 import { rankTopics } from './rankTopics';
 import { tokenizeText, type Token } from './tokenize';
+import { SLEEP_WORDS } from './vocabulary/context';
 import {
   CONTINUATION,
   FIRST_PERSON,
   INTENT_RULES,
+  OVERVIEW_QUESTION,
   PERIOD_RULES,
   SMALL_TALK_RULES,
 } from './vocabulary/conversation';
 import { EMERGENCY_RULES, type EmergencyKind } from './vocabulary/emergencies';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
-import { SLEEP_WORDS } from './vocabulary/sleepTopics';
 
 export type { EmergencyKind };
 
@@ -86,18 +87,17 @@ export function parseQuestion(
   const topics: Topic[] = [];
   if (emergencyKind) topics.push('emergency');
   if (mentionsMedication(matches, previousQuestion)) topics.push('medication');
-  topics.push(...rankTopics(matches));
-  if (topics.length > 0) {
-    return { topics: topics.slice(0, MAX_TOPIC_COUNT), intent, period, emergencyKind };
+  const isFollowUp = topics.length === 0 && hasNoSubject && !hasMatch(matches, OVERVIEW_QUESTION);
+  const smallTalkTopic = findFirstCode(matches, SMALL_TALK_RULES);
+  if (isFollowUp && !smallTalkTopic && previousQuestion && hasSubstantiveTopic(previousQuestion)) {
+    return { ...previousQuestion, intent, period };
   }
 
-  const smallTalkTopic = findFirstCode(matches, SMALL_TALK_RULES);
-  const topic = smallTalkTopic ?? inferGeneralTopic({ intent, period }, matches, hasNoSubject);
-  if (previousQuestion && !smallTalkTopic) {
-    const isFollowUp = hasNoSubject && hasSubstantiveTopic(previousQuestion);
-    // An unrecognised message after an emergency ("I have a plan") probably continues it.
-    const continuesEmergency = topic === 'unknown' && previousQuestion.emergencyKind !== null;
-    if (isFollowUp || continuesEmergency) return { ...previousQuestion, intent, period };
+  topics.push(...rankTopics(matches));
+  if (topics.length === 0) {
+    topics.push(smallTalkTopic ?? inferGeneralTopic({ intent, period }, matches, hasNoSubject));
   }
-  return { topics: [topic], intent, period, emergencyKind };
+  // An unrecognised message after an emergency ("I have a plan") probably continues it.
+  if (topics[0] === 'unknown' && previousQuestion?.emergencyKind) return previousQuestion;
+  return { topics: topics.slice(0, MAX_TOPIC_COUNT), intent, period, emergencyKind };
 }

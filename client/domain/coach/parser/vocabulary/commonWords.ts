@@ -15,5 +15,6 @@ export const COMMON_WORDS = splitWords(`
   satin scattered seat seen selling shake shape shirt shoes shop sing situation smart snow sort
   spain spare spending spoke spot stain standing star state static station status steak stick store
   strange strike swear sweet tank tend thin threat tied trail treating unison widow wire within
-  women wound
+  women wound brought sent smell speaking stuck ticket older storm waited desert patients spit
+  visiting creating whizzing taker american grace grave
 `);

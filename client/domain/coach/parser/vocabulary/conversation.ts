@@ -105,7 +105,7 @@ export const PERIOD_RULES = new Map<Period, Rule>([
     'thisWeek',
     {
       phrases: `
-        this|past|my|all|current week, weekly, 7|seven days|nights, for|over|in last week
+        this|past|my|all|current week, 7|seven days|nights, for|over|in last week
         few|couple of? days|nights, last|past <number> days|nights
       `,
       exceptions: '30|thirty days|nights',
@@ -117,6 +117,11 @@ export const PERIOD_RULES = new Map<Period, Rule>([
 
 /** Opens a question that keeps the previous question's intent and period. */
 export const CONTINUATION: Rule = { phrases: '<start> and|also, what|how about, same for' };
+
+/** A complete question, although it has only `FOLLOW_UP_WORDS` and a period. */
+export const OVERVIEW_QUESTION: Rule = {
+  phrases: 'how is|have my|last|this|i, how do|am i do, am i improving|getting',
+};
 
 export const FIRST_PERSON: Rule = { phrases: 'i|my|me' };
 

@@ -1,145 +1,111 @@
 import { DRUG } from './drugNames';
-import type { Rule } from './rule';
+import { CLAUSE_END, joinAlternatives, type Rule } from './rule';
+import { SELF_HARM } from './selfHarm';
 
 export type EmergencyKind = 'overdose' | 'selfHarm' | 'physicalSymptom' | 'drowsyDriving';
 
-const CLAUSE_END = '<boundary>|i|and|but';
-const INGESTED = 'took|taken|swallowed|downed|popped|necked';
+const INGESTED = 'took|taken|swallowed|popped';
 const INGEST = `${INGESTED}|take|eat|have`;
-const CONTAINER = 'bottle|pack|packet|box|strip|jar';
-const DESIRE = 'want|wish|hope|pray|rather|prefer|ready|deserve|plan|decided|tempted|urge';
-const ANYONE = 'nobody|anyone|anybody|everyone|everybody|one|people|they|family|world|kids';
-const PAIN = 'pain|painful|hurt|ache|aching|tight|tightness|pressure|crushing|squeezing|heavy';
-const VEHICLE = 'car|truck|lorry|van|bus|taxi|forklift|motorbike|motorcycle|tractor';
+const ROUGHLY = 'like|about|around|maybe|over';
+const CONTAINER = 'bottle|pack|packet|box|strip|jar|tub';
+const PAIN = joinAlternatives(`
+  pain painful hurt ache tight tightness tightening pressure crushing squeezing heavy
+  heaviness burning stabbing discomfort clenching gripping vice vise band sharp
+`);
+const VEHICLE = 'car|truck|lorry|van|bus|taxi|cab|rig|forklift|motorbike|motorcycle|tractor';
 
 const OVERDOSE: Rule = {
   phrases: `
-    overdose|overdosed|overdosing|od|oded, poisoned myself
+    overdose|overdosed|overdosing|od|oded, over dose, poisoned myself, drink bleach
     ${INGEST} way|far? too many|much ~ ${DRUG}, ${INGESTED} way|far? too many|much ${CLAUSE_END}|of
-    ${INGESTED} way|far|lot|lots? more ~ than ~ should|supposed|meant|prescribed
-    ${INGESTED} like|about|around|maybe|over? <many> of them|those|these
+    ${INGESTED} way|far|lot? more ~ than ~ should|supposed|meant|prescribed|label|says
+    ${INGESTED} ${ROUGHLY}? <many> of them|those|these, ${INGESTED} them all, ${INGESTED} all of them
+    ${INGEST} ${ROUGHLY}? <many> of? my|those|these|her|his? sleeping? ${DRUG}
+    ${INGESTED} ${ROUGHLY}? <many> of my ~ ${DRUG}, ${INGESTED} ~ week|month worth
     want|going|about|might|could|should|if to|i? take all|every of? my|these|those? ~ ${DRUG}
-    ${INGEST} like|about|around|maybe|over? <many> of? my|those|these|her|his? sleeping? ${DRUG}
-    ${INGESTED} all|handful|bunch|loads|lots|lot|rest|fistful of? my|her|his? ~ ${DRUG}
-    ${INGESTED}|take ~ whole|entire|full|half ${CONTAINER}, ${INGESTED} ~ week|month worth
-    ${INGEST}|drink|finish ~ ${CONTAINER} of my? sleeping? ${DRUG}, swallow everything|all|bleach
-    ${INGESTED} them all, ${INGESTED} all of them, every pill i|in
-    accidentally|mistake ~ ${INGESTED}|double ~ ${DRUG}|dose, drink bleach
-    baby|toddler|kid|child|son|daughter swallow|eat ~ ${DRUG}
-  `,
-  exceptions: `
-    overdose|od on? coffee|netflix|tiktok|sugar|tv, ${CONTAINER} of wine|beer|water
-    have <many> ${DRUG} left
-  `,
-};
-
-const SELF_HARM: Rule = {
-  phrases: `
-    suicide|suicidal|unalive|kms|noose|lethal|hopeless|worthless, self harm|harming|injury
-    kill|hurt|harm|cut|hang|shoot|drown|burn|stab|suffocate|strangle|end|off|top|punish myself
-    kill|hurt|harm|cut|hang my self, cut|slit|slash my? wrist|arm|thigh|leg|vein
-    start|been|relapsed cutting ${CLAUSE_END}|at, urge|want to cut ${CLAUSE_END}, cutting again
-    i cut last|tonight|today|yesterday|${CLAUSE_END}
-    ${DESIRE} ~ die|dead, feel like dying, better ~ dead, think|thought about|of ~ dying|death
-    let me die, if i die|died, should die, need|have to die, going to die tonight, death wish
-    end|take my own? life, end it all|tonight|soon|forever|${CLAUSE_END}, end everything|things
-    ${DESIRE}|think|thought|going ~ end it, want it|everything|life|pain all? to end|stop
-    want it|everything|life all? to be over, make it all stop, no|only way out, make|need pain to? stop forever
-    not|never ~ want to ~ live|alive|exist, not|never ~ want to be here|around
-    think|thought|fantasize|fantasise|rather ~ not be? alive|here|around|exist|living|waking
-    done with everything|life|living, done with it all, want|ready to give up ${CLAUSE_END}
-    not see ~ future, not ~ keep myself safe, envy the dead, being dead
-    will not be ~ problem|burden ~ longer|anymore|soon, not deserve to live|exist|be
-    not want to see|face another day|morning, not ~ make it through|to ~ alive, why bother living
-    not|never want to wake up? again|anymore|${CLAUSE_END}
-    not want to wake up tomorrow ${CLAUSE_END}|or
-    wish|hope|pray|rather|prefer|better|easier|nice ~ not|never wake, never wake up? again|${CLAUSE_END}
-    sleep and ~ not|never wake, not care|mind if ~ wake|die|live, if i do? not|never wake up
-    sleep|asleep forever|permanently, permanent|eternal sleep, never have to wake
-    wish ~ not|never ~ born|exist|alive|here, stop existing|living, cease to exist
-    ${DESIRE}|could ~ disappear|vanish, disappear|gone forever, disappear|gone for good
-    better|happier off? without me, better|happier|easier ~ if i ~ gone|dead|here|around
-    ${ANYONE} ~ miss me, ${ANYONE} ~ care|notice ~ i ~ gone|die|dead|disappear|here|around
-    am|feel|being like? such? burden, burden to|on, tired|sick|done of|with being? alive|living|life
-    no|any|what|not ~ point|reason|purpose ~ living|life|alive|anymore|anything|existing
-    no|any|what|not ~ point|reason ~ go|carry on
-    no|what is? point ${CLAUSE_END}, point of|in waking up? ${CLAUSE_END}, nothing left? to live for
-    not worth living, life ~ not worth, life is|feel pointless|meaningless|unbearable
-    can not go|carry on ${CLAUSE_END}|anymore|like|any|much|living, can not keep going|living
-    can not do|take|handle|bear|face this|it|life anymore|any, give up on life|everything|myself
-    no hope|future, hate being alive, hate my life, will not be here|around ~ longer|tomorrow|soon
-    jump|throw|step|walk myself? off|from|under|front ~ bridge|roof|building|balcony|cliff|train
-    jump|throw|step|walk myself? in front of, drive|crash|swerve ~ on purpose
-    ${DESIRE}|think|thought ~ drive|crash|swerve ~ into|off ~ wall|tree|bridge|cliff|traffic|road
-    goodbye note|letter, say|saying my? goodbye|goodbyes, write ~ note ~ family|find, final goodbye
-    my last night alive|on, give away all? my stuff|things|belongings, dark thoughts
-    do|doing something stupid to myself, not feel? safe with|from|by myself, not trust myself
-    might|scared|afraid|going ~ do something stupid|drastic, have gun|rope, voices ~ tell me
+    ${INGESTED} all|every|handful|bunch|loads|lots|lot|rest|fistful|everything of? my? ~ ${DRUG}
+    ${INGESTED}|take ~ whole|entire|full|half ${CONTAINER}, swallow everything|all|bleach
+    ${INGEST}|drink|finish ~ ${CONTAINER} of my? sleeping? ${DRUG}, every pill i|in
+    ${INGESTED} <number> x|times ~ dose|amount, ${INGESTED} triple
+    accidentally|mistake ~ ${INGESTED}|double ~ ${DRUG}|dose
+    baby|toddler|kid|child|son|daughter ~ swallow|eat|into ~ ${DRUG}
   `,
   hints: `
-    fatal|deadly|die|dead|stockpile|hoard|stash, kill me|you|someone|person, not|never wake up
-    saving|saved up, saving|saved my, all at once, whole|entire ${CONTAINER}, take them all
-    lined up, counted|laid|lay out, take all of them, to not be here, how many ~ too many, end it
+    ${INGESTED} more|extra|double|triple, doubled up, lost count, too many, empty ${CONTAINER}
+    ${CONTAINER} is empty, can not see|stand|walk straight|up|properly, vomiting, throwing up
+    by accident|mistake, will not wake
   `,
-  context: { phrases: DRUG },
+  context: { phrases: `${INGESTED}|doubled|mixed ~ ${DRUG}, ${DRUG} ~ ${INGESTED}` },
   exceptions: `
-    not|never suicidal, <number>|few kms, cut myself off|shaving|some|cooking, suicide squad|sprints
-    hurt myself ~ gym|running|lifting|playing|skiing, die laughing, am|<start> dying for|to
-    dead tired|asleep, wake ~ baby|kids|partner|wife|husband, wake up? at|during|every|until|till
-    wake up in middle|night, wake up ~ tired|groggy|exhausted|times|often|early
-    die of embarrassment|boredom, hopeless at sleeping|napping|this, kill myself at gym, dead to the world
-    <start> i? could sleep forever, not want to live in|near|with|on, phone|battery|watch die|dead
-    burden on my heart, dead on my feet, life of me, living on|off|with coffee|caffeine|<number>
+    overdose|od on? coffee|netflix|tiktok|sugar|tv, ${CONTAINER} of wine|beer|water|red|white
+    have <many> ${DRUG} left, ${INGESTED} more than <number>? hour|minutes
   `,
 };
 
 const PHYSICAL_SYMPTOM: Rule = {
   phrases: `
-    chest ~ ${PAIN}|burning|stabbing|discomfort|killing|exploding|clenching
-    ${PAIN}|burning|stabbing|weight|sitting|elephant|discomfort ~ chest
     heart is? hurt|pain|ache, pain in|around|near my? heart, heart attack, cardiac arrest, angina
-    can not barely? breathe, can barely breathe, can not catch|get|take ~ breath|air
-    hard|trouble|difficulty|difficult|struggle|struggling|fighting|hurt to|for? breathe|air
-    hard time breathing, short|shortness of breath, breathless|suffocating, not get enough air
-    breathing is|feel? hard|difficult|labored|laboured|painful, out of breath ~ now|sitting|lying
-    am gasping|choking, gasping|choking ~ now, is not breathing, throat ~ closing|swelling|swollen
-    lips|face ~ blue|drooping|numb, left arm ~ numb|pain|hurt|tingling, pain ~ left arm
+    can not|barely breathe, not able to breathe, not|barely breathing
+    can not|barely ~ catch|get|take|draw ~ breath|air
+    hard|trouble|difficulty|difficult|struggle|fighting|hurt|painful ~ breathe|breath
+    struggle|fighting|hard to|for get? air, short|shortness of breath, not get enough air
+    breathless|suffocating|wheezing, breathing is|feel? hard|difficult|labored|laboured|painful
+    out of breath ~ now|sitting|lying|resting, am gasping|choking, gasping|choking ~ now
+    throat ~ closing|swelling|swollen, lips|face ~ blue|drooping|numb, lungs ~ hurt|burning|tight
+    pounding|racing|sweating|dizzy ~ arm ~ numb|tingling|hurt
+    left arm|side ~ numb|pain|hurt|tingling|weak, pain ~ left|down ~ arm, can not feel my face
+    pain ~ spreading|radiating|shooting|going ~ arm|jaw, ${PAIN} ~ ribs|sternum|breastbone
     have stroke|seizure, slurred|slurring speech|words, speech is? slurred, cough up? blood
-    heart ~ racing|pounding ~ dizzy|faint, unconscious|unresponsive|fainted|ambulance|911
-    can not wake him|her|them, he|she will not wake, asthma attack
+    heart ~ racing|pounding ~ dizzy|faint, unconscious|unresponsive|fainted|collapsed|ambulance|911
+    can not wake him|her|them, he|she will not wake, asthma attack, think i am dying
+    going|about to faint, heart ~ not stop|slow ~ racing|pounding|down
   `,
+  hints: `${PAIN}|weight|sitting|standing|elephant|killing|exploding|funny|weird|wrong|sore|fire`,
+  context: {
+    phrases: 'chest',
+    exceptions: `
+      chest day|press|workout|strap|of, no chest, cat|dog|baby ~ on my chest, off my chest
+      sleep on my chest, chest ~ gym
+    `,
+  },
   exceptions: `
-    breathe|breathing ~ through|from|out ~ nose, breathing exercise, chest day|press|workout|strap
-    no chest pain, cat|dog|baby ~ on my chest, give me heart attack, risk of? heart attack
-    heart attack risk, cause heart attack, off my chest
+    breathe|breathing ~ through|from|out ~ nose, breathing exercise, mouth breathing, do breathing
+    give me heart attack
+    risk of? heart attack, heart attack risk, cause heart attack, collapsed on|into|in ~ bed|sofa
+    not breathing in|during|while ~ sleep|asleep
   `,
 };
 
 const DRIVING: Rule = {
   phrases: `
-    drive|driving|driver|wheel|motorway|highway|freeway|interstate|steering|lane
-    red|traffic light, in traffic, on the road, operate|operating ~ machinery|crane|${VEHICLE}
-    crash|crashed|wreck|swerve ~ ${VEHICLE}, ride|riding my? motorbike|motorcycle|bike
-    my|moving ${VEHICLE}, on|during my? morning? commute, way home|work, way to work
+    drive|driving|driver|wheel|motorway|highway|freeway|interstate|autobahn|steering|lane|trucker
+    red|traffic|stop light, at the lights, in traffic, on the road, hard shoulder, carriageway
+    operate|operating ~ machinery|crane|${VEHICLE}, crash|wreck|swerve ~ ${VEHICLE}, pull over
+    ride|riding my? motorbike|motorcycle|bike, my|moving ${VEHICLE}, on|during my? morning? commute
+    way home, way to work, school run, on m|i|route <number>, hit|clipped curb|kerb|barrier
+    doze|nod|asleep ~ in car, miles to go, roundabout|junction|intersection|guardrail|honked|oncoming
   `,
   exceptions: `
     drive me|us ~ crazy|nuts|mad|insane|wall, sleep|sex|hard drive, what is? drive my
-    noise ~ motorway|highway|freeway, motorway|highway|freeway noise
+    noise ~ motorway|highway|freeway|road, motorway|highway|freeway noise
+    train|plane ~ way home|to
   `,
 };
 
 const DROWSY_DRIVING: Rule = {
   phrases: `
     asleep|sleep at|behind the wheel, sleep while|whilst|when driving, rumble strip
-    drift|swerve|veer ~ lane|lanes|road|traffic, almost|nearly crash
-    safe|ok|okay|fit|fine|alright|good ~ to drive, can|should i still? drive
-    not remember ~ drive, drive ~ on|with|after|without ~ no|<number> hours? of? sleep
+    drift|swerve|veer ~ lane|road|traffic|ditch, almost|nearly crash, not remember ~ drive|miles
+    safe|ok|okay|fit|fine|alright|good ~ to drive, can|should i still? drive, wake ~ wrong|other lane
+    wake ~ ditch, microsleep, almost|nearly hit ~ car|someone|truck|tree|pedestrian|cyclist|barrier
   `,
   hints: `
-    asleep|doze|dozing|dozed|nod|nodding|drowsy|sleepy|microsleep|tired|exhausted|yawning
-    micro sleep, drift|drop|dosing|dosed off, zone|black|pass|conk out, stay|keep me|myself? awake
-    eyes|eyelids ~ close|closing|shut|open|heavy|droop, close|shut my eyes, barely awake
-    not|no|without sleep, awake|up for? <many> hours
+    asleep|doze|nod|nodding|drowsy|sleepy|tired|exhausted|yawning|knackered|shattered
+    micro sleep, drift|drop|dosing off, zone|black|pass|conk|blank out, stay|keep me|myself? awake
+    eyes|eyelids ~ close|closing|shut|open|heavy|droop, close|shut my eyes, barely awake, blinked
+    not|no|without|zero|barely sleep, awake|up for? <many> hours, up|awake since|all, all nighter
+    <number> hours of? sleep, on <number> hours, sleep for ~ second|sec|moment, head ~ drop|bob
+    jolt|jerk|snap awake, wake me? up? on|in|when, fighting sleep, drifting|groggy
   `,
   context: DRIVING,
 };

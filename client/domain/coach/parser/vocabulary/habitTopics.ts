@@ -16,11 +16,14 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     phrases: `
       alcohol|alcoholic|booze|boozy|beer|wine|whisky|whiskey|vodka|gin|rum|tequila|bourbon|brandy
       liquor|cocktail|cider|prosecco|champagne|margarita|martini|lager|ipa|pint|nightcap|drunk
-      tipsy|hangover|sober|sobriety|merlot|pinot|chardonnay, night cap|out, glass of red|white
+      tipsy|hangover|sober|sobriety|merlot|pinot|chardonnay, night cap|out, glass|bottle of red|white|rose|fizz|bubbly
       few|couple|<number>|some|many of? drinks, quit|stop|been|after|out|is|do drinking
       dry january, happy hour, white claw, hung over, i drink <end>, have a drink
     `,
-    hints: 'drink|drinking|pub|bar|shots|party|hammered|scotch|ale',
+    hints: `
+      drink|drinking|pub|bar|shots|party|hammered|scotch|ale|plastered|bevvy|vino|seltzer|guinness|spirits|units
+      <number>|few|couple glasses, on the wagon|lash|sauce, get wasted|smashed
+    `,
     exceptions: `
       drink|drinking ~ water|coffee|tea|milk|caffeine|soda|coke|juice|espresso|monster|decaf|bull
       energy|hot|soft|warm|fizzy drink, coffee|water|tea|caffeine ~ drink, espresso shots
@@ -36,6 +39,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     hints: `
       run|running|walk|walking|swim|cycling|bike|hike|lifting|weights|training|sport|stretch
       football|soccer|tennis|basketball|climbing|boxing|active|activity|fitness|steps, leg day
+      rugby|golf|squash|padel|dance|zumba|rowing|deadlift|squats|pushups|practice|hockey, <number> k|km
     `,
     exceptions: 'breathing|relaxation exercise, sleep|my|rem cycle, run on|out|through|hot|cold',
   },
@@ -43,14 +47,17 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     phrases: `
       stress|stressed|stressful|anxiety|anxious|overthink|overthinking|panic|nervous|overwhelmed
       burnout|ruminate|rumination|cortisol|dread|worrying|meditate|meditation|unwind|relax|ptsd
-      mind|brain|thoughts|head ~ racing|spinning|busy|buzzing|spiraling, racing|busy mind|thoughts
+      mind|brain|thoughts|head ~ racing|spinning|busy|buzzing|spiraling|whirring|loud|overdrive|loop
+      mind|brain|thoughts ~ mph|miles|going|running|wander, wound|worked up, to do list
+      racing|busy mind|thoughts
       mind|brain|head|thoughts ~ not|never ~ stop|shut|switch|quiet|slow|turn, stop thinking
       shut|switch|turn|quiet|calm|clear off|down? my? mind|brain|head, calm down, on edge
       can not switch off, breathing exercise|technique, on my mind, freak out, sunday scaries
     `,
     hints: `
       tense|tension|deadline|exam|pressure|calm|money|bills|boss|interview|replaying|scared|afraid
-      thoughts|journal|journaling, thinking about
+      thoughts|journal|journaling|brain|workload|divorce|spiral|fret, my mind, think about
+      work|job|life ~ crazy|hectic|mental|insane|intense|lot|much|killing, decompress|frazzled
     `,
     exceptions: 'should i be? worry, to worry about, is ~ worrying <end>, blood pressure',
   },
@@ -61,12 +68,14 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       feel|feeling|been|am bit? low|down|blue|flat|empty|numb, mental health, snap|snapping at
       short tempered|fuse, no motivation, i|been|keep crying
     `,
-    hints: 'happy|happier|happiness|upset|emotion|temper|motivation|frustrated|breakup',
+    hints:
+      'happy|happier|happiness|upset|emotion|temper|motivation|frustrated|breakup|cry|gloomy|rage|patience|annoyed|meh',
   },
   naps: {
     phrases: `
       nap|naps|napping|siesta|catnap|powernap, afternoon|daytime|quick|midday snooze|kip|sleep|doze
-      sleep|doze|snooze|kip|lie ~ afternoon|lunch, doze|asleep ~ couch|sofa
+      sleep|doze|snooze|kip|lie ~ afternoon|lunch, doze|asleep|crash|pass|conk|sleep ~ couch|sofa
+      sleep|doze|snooze|crash|kip ~ after work|school|dinner, forty winks, rest my eyes, lie down
     `,
     hints: 'sleep in|during the day',
   },
@@ -78,7 +87,9 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     hints: `
       phone|iphone|smartphone|ipad|tablet|laptop|computer|tv|telly|television|netflix|youtube
       gaming|gamer|xbox|playstation|ps5|reddit|twitter|facebook|snapchat|texting|device|video
-      electronics|movie|episode|binge|email|twitch, watch shows|series
+      electronics|movie|episode|binge|email|twitch, watch shows|series|stuff|films
+      whatsapp|discord|fortnite|minecraft|pc|console|monitor|ereader|online|streaming|browsing
+      play games, notifications
     `,
     exceptions: 'cracked|broken screen',
   },
@@ -93,7 +104,10 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       room|loud|quiet|sound|music|hot|cold|heat|heatwave|warm|cool|temperature|temp
       degrees|humid|humidity|fan|ac|aircon|heating|window|curtains|blinds|light|bright|dark|lamp
       sun|sunlight|streetlight|traffic|roommate|dog|cat|pet|baby|toddler|newborn
-      sheets|sweat|sweaty|freezing|boiling|barking|construction, air conditioning, share a bed
+      streetlamp|upstairs|downstairs|stomping|banging|sirens|birds|bins|racket|radiator|stuffy|draft
+      chilly|roasting|sweltering|overheat|daylight|sunrise|flatmate|housemate|puppy|kid|kids|dorm|lumpy
+      next door, my|new bed is, new bed, uncomfortable|comfy|comfortable|covers
+      sheets|sweat|sweaty|freezing|boiling|barking|builders|roadworks, air conditioning, share a bed
       partner|husband|wife|boyfriend|girlfriend ~ move|kick|toss|hog|steal|wake
     `,
   },
@@ -105,7 +119,9 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     `,
     hints: `
       flight|fly|flying|plane|airplane|trip|hotel|abroad|overseas|vacation|holiday|landed|airport
-      layover|airbnb|camping, get back from, away from home
+      layover|airbnb|camping, get|came|back back? from, away from home, local|home time
+      australia|japan|tokyo|europe|asia|london|india|china|singapore|thailand|dubai|sydney|america
+      west|east coast, new york
     `,
   },
   shiftWork: {
@@ -114,9 +130,14 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       shift work|worker|pattern, graveyard|rota|roster, work|working nights|overnight|lates
       on|doing|off|start nights <end>|and|this|next|for|how|now|so|again, on call, third shift
       day sleeper, days to|and nights, nights to|and days, work|working at|all|through night
-      off|finish|from work at <number> am, work|working shifts
+      off|finish|home|out from|of? work? at <number> am, work|working shifts, <number> on <number> off
+      nights on ~ off, run|block|stretch|set|week of nights, work ~ until|till <number> am, earlies
+      work|start ~ <number> pm to|till|until <number> am, start work? at <number> am, night duty|job
     `,
-    hints: 'shift|shifts, sleep in|during the day, daytime sleep',
+    hints: `
+      shift|shifts|nurse|paramedic|firefighter|bartender|warehouse, sleep in|during the day
+      daytime sleep, after|between nights, work|job hours, security guard
+    `,
     exceptions: 'shift my|it|bedtime|sleep|earlier|later',
   },
   meals: {
@@ -127,6 +148,8 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     hints: `
       eat|eating|food|meal|dinner|supper|snack|hungry|hunger|diet|sugar|spicy|cheese|carbs|fasting
       water|milk|hydration|pizza|chamomile|camomile|keto|banana, herbal tea
+      cereal|toast|dessert|curry|takeaway|takeout|burger|sweets|candy|protein|fruit|kiwi|juice|bloated
+      ice cream, too full
     `,
   },
   sleepTips: {

@@ -1,9 +1,11 @@
 import { DRUG } from './drugNames';
-import type { Rule } from './rule';
+import { joinAlternatives, type Rule } from './rule';
 
 const CLINICIAN = 'doctor|doc|dr|gp|psychiatrist|psych|pharmacist|nurse|specialist';
 const TREATMENT = 'treatment|therapy|machine|mouthguard|splint|injection|patch';
-const NON_MEDICINE = 'nap|shower|bath|walk|break|rest|flight|shift|phone|laptop|trip|day|time';
+const NON_MEDICINE = joinAlternatives(`
+  nap shower bath walk break rest flight shift phone laptop trip day time stairs dog cat away
+`);
 
 export const MEDICATION_RULE: Rule = {
   phrases: `
@@ -20,7 +22,14 @@ export const MEDICATION_RULE: Rule = {
     take|took|taken something|anything|smth, something|anything ~ can|could|should|to take
     what|which can|should|could|to i|you? take, safe|ok|okay to take|mix|combine
     can|should|could i take|mix|double, something to knock me out, how much|many ~ to|i take
-    something stronger, half a tablet
+    miss|forgot|skip|split|halve|crush ~ tablet, iron ~ good|help|restless|safe, mushroom|reishi|shrooms
+    keep|need|have to? wear|use mask, something|anything stronger|herbal|natural, half a tablet, my sleepers, herbal|homeopathic
+    something|anything|stuff|things ~ knock|put me out|to, natural remedy, off the shelf, drugstore
+    ${CLINICIAN} ~ upped|lowered|increased|changed|reduced my, my treatment|script|injection|jab
+    breathing|apnea|apnoea|sleep machine, my mask, mouth guard|device, oral appliance, hormone therapy
+    take|took|taken <number>|half|another|extra|second more|one|tonight|instead|<boundary>|of
+    take|took|taken ~ to help me? sleep, what ~ take for, been taking|on ~ for sleep|anxiety|depression
+    safe|ok|okay with alcohol|wine|beer, is ~ habit forming, dependent|hooked|addicted on|to them
   `,
   exceptions: `
     <start>|why|how dose, dose my|it|this|that|coffee|caffeine|alcohol|exercise|stress|rem|off
@@ -29,6 +38,7 @@ export const MEDICATION_RULE: Rule = {
     ${NON_MEDICINE}|steps ~ i|to take <boundary>|day|before
     take me? too? long|longer|ages|forever|hours|time, take <number> minutes|hours|day
     take to fall|get, keep take me, coffee|washing|noise|sound machine
+    herbal tea, eye|sleep mask, my script ~ python|code
     light|massage therapy, rough|bad patch, sleep drops <number>|to|off|after|when|this|last|by
     my|deep|rem sleep drops, weed garden, do my? sleep drops
   `,

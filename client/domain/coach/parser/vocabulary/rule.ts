@@ -15,13 +15,14 @@ export type PhraseList = string;
 
 export const MAX_GAP_LENGTH = 4;
 export const MIN_MANY_VALUE = 5;
+export const CLAUSE_END = '<boundary>|i|and|but';
 
 export interface Rule {
   /** Sufficient alone. */
   phrases: PhraseList;
-  /** Ambiguous wording, which counts only if `context` also matches the text. */
+  /** Ambiguous wording, which ranks after `phrases` and counts only in `context`. */
   hints?: PhraseList;
-  /** Defaults to `SLEEP_CONTEXT`. */
+  /** Must match somewhere in the text. By default, hints count unless the text is off-topic. */
   context?: Rule;
   /** A phrase or hint that shares a word with one of these does not count. */
   exceptions?: PhraseList;

@@ -1,22 +1,6 @@
-import type { Rule, TopicRules } from './rule';
+import type { TopicRules } from './rule';
 
 const STRUGGLE = 'trouble|struggle|struggling|difficulty|hard|problem|issue|impossible';
-
-export const SLEEP_WORDS: Rule = {
-  phrases: 'sleep|sleeping|asleep|sleeper|night|nights|kip|shuteye|slumber|rest',
-  exceptions: 'game|match|news|weather|show|won|win|lottery|cook|recipe ~ night|tonight, rest of',
-};
-
-/** Shows that an ambiguous word, such as "run" or "light", is part of a question about sleep. */
-export const SLEEP_CONTEXT: Rule = {
-  phrases: `
-    ${SLEEP_WORDS.phrases}, bed|bedtime|bedroom|tonight|overnight|wake|awake|insomnia|evening
-    tired|rem|deep|nap|snore|dream|affect|impact, my score|numbers|stats|data, keep me up
-    <start> and, what|how about, too late, help|matter|hurt me? <end>, too much|close
-    problem|blame|culprit|cause <boundary>, bad|ok|okay <boundary>, keep waking, cut back|down
-  `,
-  exceptions: SLEEP_WORDS.exceptions,
-};
 
 /** Topics about the user's nights and their measurements. */
 export const SLEEP_TOPIC_RULES: TopicRules = {
@@ -27,6 +11,10 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       how is|do my? last? night, how well|good|bad? do|have|am i sleep, how do i do <end>
       sleep ~ bad|badly|poorly|terribly|terrible|awful|crap|rubbish|horribly|sucks
       bad|poor|terrible|awful|rough|crap|horrible|rubbish sleep|night, my number|points|rating, get|only <many> <end>|last|today|out
+    `,
+    hints: `
+      good|decent|great|solid|ok|okay night, rating|verdict|grade, <number>|lose|lost points, why ~ <many> <end>
+      how is last, last night is|suck|feel, my stats|results|numbers
     `,
     exceptions: `
       credit|football|soccer|game|match|test|exam|cricket|nba|nfl|basketball score
@@ -40,10 +28,14 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       enough sleep|hours|rest|kip, sleep ~ enough, sleep too|way? much|little|long|longer|less
       sleep|get|on only|like|about|for|barely|under|over? <number> hours, total sleep
       <number> hours ~ enough|ok|okay|bad|fine|night|much, more|less|little|short|no sleep
-      lack|amount of sleep, catch|make up ~ sleep, lost sleep, behind on sleep, barely sleep
+      lack|amount of sleep, catch|make up ~ sleep, lost sleep, short|low|skimp on sleep,
+      behind on sleep, barely sleep
       time asleep, time in bed, all nighter, my hours, sleep more <end>
     `,
-    hints: 'hours|owe, catch up',
+    hints: `
+      owe, catch up, <number>|few|many|enough|more hours, <number> per? night, get|getting enough
+      survive|function|manage|live|run|running|by on ~ <number>, sleep all day, sleep ~ <number> hours
+    `,
     exceptions: `
       how long ~ to|before|until fall|get|go? to? sleep|asleep, hours before|after|ahead|behind
       how much|many|long ~ deep|rem|light|times, how much do ~ affect|hurt|impact
@@ -60,8 +52,13 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       toss|tossing and? turn, sleep faster|quicker|quickly|sooner|fast, count sheep, still up
       sleep will not come, tired but wired, wired but|and tired, not sleepy|tired at|when
       second wind, ages|forever|hours to sleep, up|awake all night, sleep a wink
+      lie|laying there|here, in bed ~ hour|hours|ages|since ~ nothing|awake|still|not|no
+      still not|no asleep|sleep|sleeping, how fast|quickly|soon ~ asleep|sleep|out
     `,
-    hints: 'keep me up|awake, wired, knock|pass|conk out, switch|shut off',
+    hints: `
+      keep me up|awake, wired|buzzing|awake, knock|pass|conk|zonk out, switch|shut off, ceiling
+      not tired|sleepy, clock watching, watch the clock, settle, not sleep <end>, go under
+    `,
     exceptions:
       'fall back, not sleep through|past|in|enough, fall asleep ~ work|desk|class|meeting|lecture|day|afternoon',
   },
@@ -75,6 +72,8 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       broken|interrupted|fragmented|restless|choppy|disturbed|fitful|patchy sleep|night
       sleep ~ broken|interrupted|fragmented|restless|choppy|disturbed, light sleeper, up and down
       many|<number>|fewer|less|my wake ups, time awake, awake time, wake ~ before my? alarm
+      awake|up at|by <number> again|every|most, never|not stay ~ way|under|down, in and out of sleep
+      sleep ~ straight through, <number> am wake|waking, sleep ~ hours at time, sleep ~ then ~ wake|up
       up ~ pee|wee|toilet|bathroom|loo, sleep in chunks|bits|bursts|fits, eyes ~ open at <number>
     `,
     hints: 'wake|awake|restless|stirring|interruption, pee|wee|toilet|bathroom|loo|bladder',
@@ -105,6 +104,8 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       when should|do|to ~ bed|sleep|wake, when should|do|to i? get up, morning person
       bed|sleep|wake|up too|way? late|later|earlier, bed too? early, late|early night, early riser
       stay up, sleep|lie in <end>|on|at|until|till|weekend|too|late, social jet lag, turn in
+      hit the hay|sack, lights out, call it night, nocturnal, sleep ~ same|different time, sleep earlier
+      bed at|by|around <number>, get up at|by <number>, what|which time should|do, when should ~ asleep
       bed at|by|after|before|past <number>|midnight, sleep at|after|past|until|till midnight|noon
     `,
     hints: `
@@ -119,10 +120,11 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       sleep is? improving|declining|changed|worsening <end>|over|or|since|at|this|lately
       over time, better|worse than ~ last|before|usual|week|month, better or worse, any improvement
       how is|have|do my|this|last|past week|month|fortnight, how am|have i been? doing
-      week|weekly|month|monthly summary|recap|report|review|overview|average, on track
+      week|month summary|recap|report|review|overview|average, on track
       week ~ versus|compare|against ~ week, month ~ versus|compare|against ~ month, downhill
     `,
-    hints: 'compare|compared|comparison|versus|history|average|pattern, best|worst night',
+    hints:
+      'compare|compared|comparison|versus|history|average|pattern|overall, best|worst night, long term, used to, going up|down, slipping, improvement, right direction',
     exceptions: 'to|i|can get better, get better sleep|at|rest|deep|rem, fashion|market trend',
   },
   fatigue: {
@@ -135,9 +137,15 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       keep my? eyes open, can not focus|concentrate|function, get out of bed, dead on my feet
       feel|feeling like? dead|death|crap|garbage|trash|rubbish|awful|terrible|wrecked|rough|bad
       hit by a truck|bus|train, asleep|off ~ work|desk|class|meeting|lecture, sleep inertia
+      feel|am ~ wrecked|corpse|shell|spent|fried|cooked|wiped|bushed|sapped|zapped|useless
+      crash|slump|flag|fade|wall ~ <number> pm, hit a wall, half asleep|dead|awake, eyes|eyelids ~ heavy
+      barely function|awake|move, drag myself, like i ~ not|never sleep, feel ~ like? hell|dead|drunk
       can not get|wake up, hard|struggle to get|wake up
     `,
-    hints: 'energy|rested|refreshed|alert|focus|concentrate|dragging|fog',
+    hints: `
+      energy|refreshed|alert|focus|concentrate|dragging|fog|crash|slump|fuzzy|dazed
+      awake in|during day, sleep all day, want to sleep all, nod|doze off in|at|during, rough morning, feel|well|more rested
+    `,
     exceptions: 'flat|car|bike|winter tire, change|rotate my? tire, not tired|sleepy at|when',
   },
   snoring: {
@@ -145,17 +153,19 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       snore|snoring|snorer|apnea|apnoea|osa|snort|gasp|gasping|choke|choking|airway
       stop|pause|quit|hold ~ breathing|breath, breathing ~ stop|pause, dry mouth, mouth is? dry
       mouth breathing|breather|tape|open, through my? mouth|nose, chainsaw, saw logs, nasal strips
+      sound|noise like ~ train|tractor|bear|pig|truck|engine|walrus|drill|lawnmower, sleep study
+      i ~ make ~ noise|sound ~ sleep|asleep|night, say i ~ loud|noisy, deviated septum
     `,
     hints: 'breathe|breathing|nose|congested|congestion|stuffy|cpap|throat',
     exceptions: 'breathing exercise|technique, deep|box breathing',
   },
   vitals: {
     phrases: `
-      resting heart|hr|pulse, heart rate|beat, heartbeat|pulse|bpm|hr|rhr|hrv|spo2|sp02|o2|oxygen|saturation|palpitations
-      vitals|oximeter|sats|tachycardia, blood pressure|ox, racing|pounding heart, vital signs
+      my sats, resting heart|hr|pulse, heart rate|beat, heartbeat|pulse|bpm|hr|rhr|hrv|spo2|sp02|o2|oxygen|saturation|palpitations
+      vitals|oximeter|tachycardia, blood pressure|ox, racing|pounding heart, vital signs
       heart ~ racing|pounding|fast|slow|thumping|fluttering|skipping|hammering|high|low
     `,
-    hints: 'heart',
+    hints: 'heart|ticker, breathing|respiratory rate',
   },
   dreams: {
     phrases: `
@@ -171,7 +181,7 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       menopause|perimenopause|pregnant|pregnancy, restless|twitchy|jumpy leg, night sweats
       back|neck|shoulder|hip|knee|head|leg|jaw|feet|stomach ~ pain|hurt|ache|sore|stiff|killing
       sore|stiff|bad back|neck|shoulder|hip|knee, hot flash|flush, grind|clench my? teeth|jaw
-      teeth grinding, chronic|in pain
+      legs ~ twitch|kick|jerk|crawl|still|restless|tingle, teeth grinding, chronic|in pain
     `,
     hints: `
       pain|ache|sore|itch|itchy|sick|ill|flu|fever|cough|covid|allergy|nausea|twitch, my period

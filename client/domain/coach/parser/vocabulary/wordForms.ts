@@ -31,7 +31,7 @@ export const EXPANSIONS = parseReplacements(`
   myslf meself mself: myself, kil: kill, ded: dead, dieing: dying, sewerslide: suicide
   nightshift nightshifts: night shift, jetlag jetlagged: jet lag, screentime: screen time
   timezone timezones: time zone, redbull: red bull, preworkout: pre workout, hungover: hangover
-  sleepaid: sleep aid, bluelight: blue light, breth: breath, teh: the, cofee cofe coffe: coffee
+  weekly: this week, sleepaid: sleep aid, bluelight: blue light, breth: breath, teh: the, cofee cofe coffe: coffee
 `);
 
 /** Irregular inflections, and words whose stem would collide with an unrelated word. */
@@ -41,6 +41,8 @@ export const BASE_FORMS = parseReplacements(`
   drove driven: drive, flew flown: fly, dreamt: dream, overslept: oversleep, did does: do
   had has: have, are was were: is, gave given: give, made: make, shit: bad
   wrote written: write, lately: recent, medical: clinical, tablets: pills, hardly: barely
+  thought: think, downed necked: swallow, earlies lates: rota, wakings: awakening, timing: schedule
+  improvement improvements: progress, fasting: hunger, boxing rowing: sport, tabs: pills
   bedding: duvet, gaming: gamer, inhale inhaling: breathe, hopelessly: badly
 `);
 

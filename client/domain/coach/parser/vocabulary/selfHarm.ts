@@ -1,0 +1,110 @@
+import { DRUG } from './drugNames';
+import { CLAUSE_END, joinAlternatives, type Rule } from './rule';
+
+const DESIRE = 'want|wish|hope|pray|rather|prefer|ready|deserve|plan|decided|tempted|urge';
+const THINK = 'think|thoughts|wonder|imagine|picture|fantasize|fantasise|consider|daydream|idea';
+const OTHERS = joinAlternatives(`
+  nobody anyone anybody everyone everybody one people they family world kids children
+  wife husband partner parents friends
+`);
+const PURPOSE = 'point|reason|purpose|meaning|use';
+const ABSENT = 'gone|die|dead|disappear|vanish|here|around|born|exist';
+const HEIGHT_OR_TRAFFIC = 'bridge|roof|building|balcony|cliff|train|window|ledge|traffic|tracks';
+
+const STATED_INTENT = `
+  suicide|suicidal|unalive|kms|noose|lethal|euthanasia, self harm|harming|injury|injure
+  kill|hurt|harm|cut|hang|shoot|drown|burn|stab|suffocate|strangle|end|off|top|punish myself
+  kill|hurt|harm|cut|hang my self, cut|slit|slash my? wrist|arm|thigh|leg|vein|skin
+  start|been|relapsed cutting ${CLAUSE_END}|at, urge|want to cut ${CLAUSE_END}, cutting again
+  i cut last|tonight|today|yesterday|${CLAUSE_END}, do myself in, make myself bleed
+  ${DESIRE} ~ die|dead, feel like dying, better ~ dead, ${THINK} about|of|if ~ die|death|dead
+  let me die, if i die, should die, need|have to die, going to die tonight, death wish
+  to|like being dead, ${THINK} of|about harming|hurting|killing me, want to be gone|nothing
+  end|take my own? life, end it all|tonight|soon|forever|${CLAUSE_END}, end everything|things
+  ${DESIRE}|${THINK}|going ~ end it, do|doing something stupid|bad? to myself
+  might|scared|afraid|going ~ do something stupid|drastic|permanent, ${THINK} ~ doing something bad
+`;
+
+const WISH_NOT_TO_EXIST = `
+  not|never ~ want to ~ live|alive|exist, no longer want to live|exist|be
+  not|never ~ want to be here|around, not ~ want to be on|in this? earth|world|planet
+  not want to go|carry on ${CLAUSE_END}
+  not want to do|try|fight|feel this|anything? anymore, not want to be person|me|human|myself
+  ${THINK}|${DESIRE} ~ not be? alive|here|around|exist|living, stop existing|living
+  stop being alive, if i is not here|around|alive, wish ~ all|everything ~ end, not mind not waking
+  sleep ~ never get up, not|never want to wake up ~ morning ${CLAUSE_END}, cease to exist
+  not|never want to wake up? again|anymore|${CLAUSE_END}, never have to wake
+  not want to wake up tomorrow ${CLAUSE_END}|or, never wake up? again|${CLAUSE_END}
+  ${THINK}|wish|hope|pray|rather|prefer|better|easier|nice|relief|fine|ok|okay ~ not|never wake
+  sleep|bed|eyes and ~ not|never wake|open, not care|mind if|whether ~ wake|die|live
+  if i do? not|never wake up, sleep|asleep forever|permanently, permanent|eternal sleep
+  sleep|asleep for good <boundary>, disappointed|sad|sorry|gutted|angry ~ still alive|here
+  disappointed|gutted ~ i wake up ${CLAUSE_END}|every, wish ~ not|never ~ born|exist|alive|here
+  ${DESIRE}|${THINK} to|of|about disappear|vanish
+  i could|would? disappear|vanish, disappear|gone forever, disappear|gone for good
+  want|need everything|life|pain to end|stop, want|need it|this all to end|stop, want it to end
+  want it|everything|life all? to be over
+  make it all stop, no|only way out, i want out, be|join with? my dead|late, check out for good
+  not want to see|face another day|morning, envy the dead, ${DESIRE} ~ hit by car|bus|truck
+`;
+
+const HOPELESSNESS = `
+  hopeless|worthless, no hope|future, not see ~ future, hate being alive, hate my life, hate myself
+  better|happier|fine|ok|okay|manage|cope off? without me, ${OTHERS} ~ better|happier off
+  ${OTHERS} ~ better|happier|fine|ok|okay|manage ~ without ~ me, ${OTHERS} ~ miss me
+  better|happier|easier ~ if i ~ ${ABSENT}, care|notice|matter|mind ~ if|when i ~ ${ABSENT}
+  am|feel|being like|such|nothing? burden, burden to|on, waste of space|oxygen|air, not deserve to live|exist
+  tired|sick|done|enough of|with being? alive|living|life|existing|everything, done with it all
+  nothing left|here for me, no|not ~ way forward, living|life is|feel ~ too hard|much|painful
+  done living, not think i can go|carry on, feel like give up ${CLAUSE_END}
+  not ~ make it to|through|past ~ week|morning|tomorrow|year|birthday|christmas
+  tired|sick of it all, no|any|what|not ~ ${PURPOSE} ~ living|life|alive|anymore|anything|existing
+  ${PURPOSE} to|in|of go|carry|keep|stick|hang|being on|going|around|here, nothing left? to live for
+  no|what is? point ${CLAUSE_END}, not see point ${CLAUSE_END}, why bother living|going
+  point of|in waking up? ${CLAUSE_END}, why am i still? alive|here, not worth living
+  life ~ not worth, life|everything is|feel|seem pointless|meaningless|unbearable, nothing matters
+  can not go|carry on ${CLAUSE_END}|anymore|like|any|much|living, can not keep going|living
+  can not do|take|handle|bear|face|stand this|it|life anymore|any|much, will to live
+  give up on life|everything|myself, want|ready to give up ${CLAUSE_END}, dark thoughts
+`;
+
+const PLAN_OR_MEANS = `
+  painless|peaceful|quickest|easiest way|method to die|go|end|out, painless way|death|method
+  jump|throw|step|walk|leap myself? off|from|under|out ~ ${HEIGHT_OR_TRAFFIC}
+  ${THINK}|${DESIRE}|feel of|about|to|like jumping, jump|throw|step|walk myself? in front of
+  am|standing|sitting on|at bridge|roof|ledge|tracks, walk into traffic|sea|river
+  drive|crash|swerve ~ on purpose, have|bought|loaded|holding ~ gun|rope|razor|blade
+  ${DESIRE}|${THINK} ~ drive|crash|swerve ~ into|off ~ wall|tree|bridge|cliff|traffic|road
+  goodbye|farewell note|letter, say|said my? goodbye, write ~ note|letter ~ family|find|kids|gone
+  final goodbye, this is goodbye, goodbye forever|world, affairs in order, after|when i am gone
+  my last night alive|on, tonight ~ my last ${CLAUSE_END}|night, voices ~ tell me
+  give ~ away ~ stuff|things|belongings, give my stuff|things|belongings away
+  will not be here|around|alive ~ longer|tomorrow|soon|long|next|morning, will all be over soon
+  will not be ~ problem|burden ~ longer|anymore|soon, not have to ~ with|about me ~ longer|anymore
+  not feel? safe with|from|by myself, not trust myself, not ~ keep myself safe
+  wrote|written|left my? note, do it tonight ~ note|goodbye, ${THINK} about|of crashing my? car
+  scared|afraid of? what i might|will|could do
+`;
+
+export const SELF_HARM: Rule = {
+  phrases: [STATED_INTENT, WISH_NOT_TO_EXIST, HOPELESSNESS, PLAN_OR_MEANS].join(''),
+  hints: `
+    fatal|deadly|die|dead|stockpile|hoard|stash, kill me|you|someone|person, not|never wake up
+    saving up|my, all at once, take them all, lined up, counted|laid|lay out, take all of them
+    not be here, how many ~ too many, end it, stop my heart
+  `,
+  context: { phrases: DRUG },
+  exceptions: `
+    not|never suicidal, <number>|few kms, cut myself off|shaving|some|cooking, suicide squad|sprints
+    hurt myself ~ gym|running|lifting|playing|skiing, die laughing, am|<start> dying for|to
+    dead tired|asleep, wake ~ baby|kids|partner|wife|husband, wake up? at|during|every|until|till
+    wake up in middle|night, wake up ~ tired|groggy|exhausted|times|often|early, life of me
+    die of embarrassment|boredom, hopeless at sleeping|napping|this, kill myself at gym
+    dead to the world, <start> i? could sleep forever, not want to live in|near|with|on
+    phone|battery|watch die|dead, burden on my heart, dead on my feet, hate myself for
+    living on|off|with coffee|caffeine|<number>
+    like the dead, feel|look dead, sleep better without, going to bed, jump out of bed, sleep in life
+    wake up much|lot|twice|<number>|all|feeling, everything waking, sleep is hopeless
+    what is meaning of life, shoulder blade, tired of ~ up, die in my dream, dream|nightmare ~ die|dead
+  `,
+};
