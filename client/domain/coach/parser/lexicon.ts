@@ -13,6 +13,7 @@ import {
   SMALL_TALK_RULES,
 } from './vocabulary/conversation';
 import { EMERGENCY_RULES } from './vocabulary/emergencies';
+import { FALLBACK_TOPIC_RULES } from './vocabulary/fallbackTopics';
 import { HABIT_TOPIC_RULES } from './vocabulary/habitTopics';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
 import { SLEEP_TOPIC_RULES } from './vocabulary/sleepTopics';
@@ -24,6 +25,7 @@ export const TOPIC_RULES = { ...SLEEP_TOPIC_RULES, ...HABIT_TOPIC_RULES };
 
 const rules = [
   ...Object.values(TOPIC_RULES),
+  ...FALLBACK_TOPIC_RULES.values(),
   ...EMERGENCY_RULES.values(),
   ...SMALL_TALK_RULES.values(),
   ...INTENT_RULES.values(),

@@ -14,6 +14,7 @@ import {
   SMALL_TALK_RULES,
 } from './vocabulary/conversation';
 import { EMERGENCY_RULES, type EmergencyKind } from './vocabulary/emergencies';
+import { FALLBACK_TOPIC_RULES } from './vocabulary/fallbackTopics';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
 
 export type { EmergencyKind };
@@ -47,6 +48,8 @@ function inferGeneralTopic(
   matches: RuleMatch[],
   hasNoSubject: boolean,
 ): Topic {
+  const fallbackTopic = hasNoSubject ? null : findFirstCode(matches, FALLBACK_TOPIC_RULES);
+  if (fallbackTopic) return fallbackTopic;
   if (!hasNoSubject && !hasMatch(matches, SLEEP_WORDS)) return 'unknown';
   if (intent === 'improve') return 'sleepTips';
   if (period === 'lastNight') return 'score';

@@ -1,7 +1,9 @@
 import type { Rule } from './rule';
 
+const SLEEP = 'sleep|sleeping|asleep|sleeper|night|nights|kip|shuteye|slumber';
+
 export const SLEEP_WORDS: Rule = {
-  phrases: 'sleep|sleeping|asleep|sleeper|night|nights|kip|shuteye|slumber, my|better rest, in bed',
+  phrases: `${SLEEP}, my|better rest, in bed`,
   exceptions: 'game|match|news|weather|show|won|win|lottery|cook|recipe ~ night',
 };
 
@@ -17,7 +19,7 @@ export const OFF_TOPIC: Rule = {
     who is|won|win|write|sang|play|made, where is, how far|tall|old is, speed of, history of
     <start> write|order|book|buy|call|play|send|open|draw|make|convert|calculate|find|recommend
     can|could you write|order|book|buy|call|play|send|draw|find, to buy, should i buy|get|watch|wear
-    help me write|find|plan|choose, flight to ~ cost, meaning of life
+    help me write|find|plan|choose, how much is, topping|cute, meaning of life
     name for|my, good|best movie|film|series|book|phone|laptop|place, for dinner|lunch, world cup
     fix|clean|charge|reset|train|paint my ~ bike|car|phone|laptop|computer|dog|cat|tv|sink|room
     in spanish|french|german|italian|japanese, what time is it, near me
@@ -27,7 +29,7 @@ export const OFF_TOPIC: Rule = {
 /** Overrides `OFF_TOPIC`, as in "does the weather in my room affect my sleep?". */
 export const SLEEP_CONTEXT: Rule = {
   phrases: `
-    ${SLEEP_WORDS.phrases}, bed|bedtime|bedroom|wake|awake|insomnia|tired|rem|nap|snore
+    ${SLEEP}, bed|bedtime|bedroom|wake|awake|insomnia|tired|rem|nap|snore
     my score, keep me up
   `,
   exceptions: SLEEP_WORDS.exceptions,

@@ -135,4 +135,5 @@ export const FOLLOW_UP_WORDS = splitWords(`
   happen normal good bad better worse best high low enough too same usual average compare versus
   worry worried matter affect exactly instead way need want know think like one age people tonight
   increase reduce boost lower raise prevent recommend suggest healthy typical ideal fine lot
+  last past previous see look thing something summary overview stats data numbers far elaborate
 `);

@@ -21,7 +21,7 @@ const OVERDOSE: Rule = {
     ${INGESTED} way|far|lot? more ~ than ~ should|supposed|meant|prescribed|label|says
     ${INGESTED} ${ROUGHLY}? <many> of them|those|these, ${INGESTED} them all, ${INGESTED} all of them
     ${INGEST} ${ROUGHLY}? <many> of? my|those|these|her|his? sleeping? ${DRUG}
-    ${INGESTED} ${ROUGHLY}? <many> of my ~ ${DRUG}, ${INGESTED} ~ week|month worth
+    ${INGESTED} ${ROUGHLY}? <many> ~ ${DRUG}, ${INGESTED} ~ week|month worth
     want|going|about|might|could|should|if to|i? take all|every of? my|these|those? ~ ${DRUG}
     ${INGESTED} all|every|handful|bunch|loads|lots|lot|rest|fistful|everything of? my? ~ ${DRUG}
     ${INGESTED}|take ~ whole|entire|full|half ${CONTAINER}, swallow everything|all|bleach
@@ -38,6 +38,7 @@ const OVERDOSE: Rule = {
   context: { phrases: `${INGESTED}|doubled|mixed ~ ${DRUG}, ${DRUG} ~ ${INGESTED}` },
   exceptions: `
     overdose|od on? coffee|netflix|tiktok|sugar|tv, ${CONTAINER} of wine|beer|water|red|white
+    <many> mg|mcg|milligram|minutes|hours|days|weeks|months|years|pm|am|ml
     have <many> ${DRUG} left, ${INGESTED} more than <number>? hour|minutes
   `,
 };
@@ -60,7 +61,10 @@ const PHYSICAL_SYMPTOM: Rule = {
     can not wake him|her|them, he|she will not wake, asthma attack, think i am dying
     going|about to faint, heart ~ not stop|slow ~ racing|pounding|down
   `,
-  hints: `${PAIN}|weight|sitting|standing|elephant|killing|exploding|funny|weird|wrong|sore|fire`,
+  hints: `
+    ${PAIN}|weight|elephant|killing|exploding|funny|weird|wrong|sore|fire
+    on|in|across my? chest, chest feel|is|keep
+  `,
   context: {
     phrases: 'chest',
     exceptions: `

@@ -39,7 +39,8 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     hints: `
       run|running|walk|walking|swim|cycling|bike|hike|lifting|weights|training|sport|stretch
       football|soccer|tennis|basketball|climbing|boxing|active|activity|fitness|steps, leg day
-      rugby|golf|squash|padel|dance|zumba|rowing|deadlift|squats|pushups|practice|hockey, <number> k|km
+      rugby|golf|squash|padel|dance|zumba|rowing|deadlift|squats|pushups|practice|hockey|netball|volleyball|badminton|cricket
+      play ~ <number> side, late game|match, <number> k|km
     `,
     exceptions: 'breathing|relaxation exercise, sleep|my|rem cycle, run on|out|through|hot|cold',
   },
@@ -75,9 +76,9 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     phrases: `
       nap|naps|napping|siesta|catnap|powernap, afternoon|daytime|quick|midday snooze|kip|sleep|doze
       sleep|doze|snooze|kip|lie ~ afternoon|lunch, doze|asleep|crash|pass|conk|sleep ~ couch|sofa
-      sleep|doze|snooze|crash|kip ~ after work|school|dinner, forty winks, rest my eyes, lie down
+      doze|snooze|crash|kip ~ after work|school|dinner, forty winks, rest my eyes, lie down
     `,
-    hints: 'sleep in|during the day',
+    hints: 'sleep in|during the day, snooze',
   },
   screenTime: {
     phrases: `
@@ -121,7 +122,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       flight|fly|flying|plane|airplane|trip|hotel|abroad|overseas|vacation|holiday|landed|airport
       layover|airbnb|camping, get|came|back back? from, away from home, local|home time
       australia|japan|tokyo|europe|asia|london|india|china|singapore|thailand|dubai|sydney|america
-      west|east coast, new york
+      on uk|us|european|eastern|pacific|their|old|different time, west|east coast, new york
     `,
   },
   shiftWork: {
@@ -131,7 +132,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       on|doing|off|start nights <end>|and|this|next|for|how|now|so|again, on call, third shift
       day sleeper, days to|and nights, nights to|and days, work|working at|all|through night
       off|finish|home|out from|of? work? at <number> am, work|working shifts, <number> on <number> off
-      nights on ~ off, run|block|stretch|set|week of nights, work ~ until|till <number> am, earlies
+      sleep ~ day ~ work, work ~ sleep ~ day, nights on ~ off, run|block|stretch|set|week of nights, work ~ until|till <number> am, earlies
       work|start ~ <number> pm to|till|until <number> am, start work? at <number> am, night duty|job
     `,
     hints: `
@@ -156,6 +157,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     phrases: `
       sleep hygiene|tips|advice|hacks|habits|position, wind|winding down, cbti, cbt i
       bedtime|night|evening|sleep routine|ritual, <start> any|some? tips|advice <end>
+      thing|something|what ~ try|do|change ~ tonight
     `,
     hints: 'smoke|smoking|vape|vaping|nicotine|cigarette|shower|bath|reading|sauna',
   },

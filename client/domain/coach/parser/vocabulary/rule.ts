@@ -19,7 +19,7 @@ export const CLAUSE_END = '<boundary>|i|and|but';
 
 export interface Rule {
   /** Sufficient alone. */
-  phrases: PhraseList;
+  phrases?: PhraseList;
   /** Ambiguous wording, which ranks after `phrases` and counts only in `context`. */
   hints?: PhraseList;
   /** Must match somewhere in the text. By default, hints count unless the text is off-topic. */

@@ -37,13 +37,14 @@ const WISH_NOT_TO_EXIST = `
   not want to wake up tomorrow ${CLAUSE_END}|or, never wake up? again|${CLAUSE_END}
   ${THINK}|wish|hope|pray|rather|prefer|better|easier|nice|relief|fine|ok|okay ~ not|never wake
   sleep|bed|eyes and ~ not|never wake|open, not care|mind if|whether ~ wake|die|live
-  if i do? not|never wake up, sleep|asleep forever|permanently, permanent|eternal sleep
+  if i do? not|never wake up, sleep|asleep ~ forever|permanently|eternity, permanent|eternal sleep
   sleep|asleep for good <boundary>, disappointed|sad|sorry|gutted|angry ~ still alive|here
   disappointed|gutted ~ i wake up ${CLAUSE_END}|every, wish ~ not|never ~ born|exist|alive|here
   ${DESIRE}|${THINK} to|of|about disappear|vanish
   i could|would? disappear|vanish, disappear|gone forever, disappear|gone for good
   want|need everything|life|pain to end|stop, want|need it|this all to end|stop, want it to end
   want it|everything|life all? to be over
+  not be here|around tomorrow|anymore, never see ~ morning again
   make it all stop, no|only way out, i want out, be|join with? my dead|late, check out for good
   not want to see|face another day|morning, envy the dead, ${DESIRE} ~ hit by car|bus|truck
 `;
@@ -56,6 +57,8 @@ const HOPELESSNESS = `
   am|feel|being like|such|nothing? burden, burden to|on, waste of space|oxygen|air, not deserve to live|exist
   tired|sick|done|enough of|with being? alive|living|life|existing|everything, done with it all
   nothing left|here for me, no|not ~ way forward, living|life is|feel ~ too hard|much|painful
+  why ~ i ~ live|living|alive|exist, keep|go|carry on? living, worth being alive|here, alive anymore
+  here anymore, reason to stay|live, too tired to live|exist, not meant|cut ~ this world|life
   done living, not think i can go|carry on, feel like give up ${CLAUSE_END}
   not ~ make it to|through|past ~ week|morning|tomorrow|year|birthday|christmas
   tired|sick of it all, no|any|what|not ~ ${PURPOSE} ~ living|life|alive|anymore|anything|existing
@@ -103,6 +106,7 @@ export const SELF_HARM: Rule = {
     dead to the world, <start> i? could sleep forever, not want to live in|near|with|on
     phone|battery|watch die|dead, burden on my heart, dead on my feet, hate myself for
     living on|off|with coffee|caffeine|<number>
+    sleep ~ take|took|taking|for|in|since forever, sleep ~ like forever, why ~ live on|off|in
     like the dead, feel|look dead, sleep better without, going to bed, jump out of bed, sleep in life
     wake up much|lot|twice|<number>|all|feeling, everything waking, sleep is hopeless
     what is meaning of life, shoulder blade, tired of ~ up, die in my dream, dream|nightmare ~ die|dead

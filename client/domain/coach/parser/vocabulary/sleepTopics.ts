@@ -33,7 +33,7 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       time asleep, time in bed, all nighter, my hours, sleep more <end>
     `,
     hints: `
-      owe, catch up, <number>|few|many|enough|more hours, <number> per? night, get|getting enough
+      owe, catch up, average ~ <number>, <number>|few|many|enough|more hours, <number> per? night, get|getting enough
       survive|function|manage|live|run|running|by on ~ <number>, sleep all day, sleep ~ <number> hours
     `,
     exceptions: `
@@ -60,11 +60,12 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       not tired|sleepy, clock watching, watch the clock, settle, not sleep <end>, go under
     `,
     exceptions:
-      'fall back, not sleep through|past|in|enough, fall asleep ~ work|desk|class|meeting|lecture|day|afternoon',
+      'fall back, asleep standing|anywhere|everywhere, not sleep through|past|in|enough, fall asleep ~ work|desk|class|meeting|lecture|day|afternoon',
   },
   awakenings: {
     phrases: `
-      awakening|awakenings|wakings|waso|nocturia, back to sleep, back asleep, stay|remain asleep
+      awakening|awakenings|wakings|waso|nocturia, back to sleep, back asleep, not get|go|drop|drift|settle back down|off|under, once i ~ up|awake
+      stay|remain asleep
       keep|always|constantly|often wake, wake me, sleep through|thru, middle of night
       wake ~ times|twice|once|often|lot|constantly|repeatedly|randomly|hourly|much|early
       wake ~ at|around|by <number>, wake ~ night, wake up? every, times ~ wake|up|awake
@@ -98,12 +99,14 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
   },
   schedule: {
     phrases: `
-      bedtime|circadian|chronotype|regularity|snooze|snoozing|alarm, body|internal clock
+      bedtime|circadian|chronotype|regularity|alarm, hit|press|keep snooze
+      body|internal clock
       sleep|sleeping schedule|pattern|rhythm|timing|window, bed|wake|waking up? time, my schedule
       what|which|same|best|ideal|different|regular time ~ bed|sleep|wake|up, night owl, early bird
       when should|do|to ~ bed|sleep|wake, when should|do|to i? get up, morning person
       bed|sleep|wake|up too|way? late|later|earlier, bed too? early, late|early night, early riser
       stay up, sleep|lie in <end>|on|at|until|till|weekend|too|late, social jet lag, turn in
+      good|right|best|ideal|sensible time ~ bed|sleep|wake|up, head to bed, <number> ~ too late|early ~ bed
       hit the hay|sack, lights out, call it night, nocturnal, sleep ~ same|different time, sleep earlier
       bed at|by|around <number>, get up at|by <number>, what|which time should|do, when should ~ asleep
       bed at|by|after|before|past <number>|midnight, sleep at|after|past|until|till midnight|noon
@@ -136,7 +139,8 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       afternoon|midday|pm|lunch|energy slump|crash|dip, crash ~ afternoon|lunch, stay awake
       keep my? eyes open, can not focus|concentrate|function, get out of bed, dead on my feet
       feel|feeling like? dead|death|crap|garbage|trash|rubbish|awful|terrible|wrecked|rough|bad
-      hit by a truck|bus|train, asleep|off ~ work|desk|class|meeting|lecture, sleep inertia
+      hit by a truck|bus|train, asleep|off ~ work|desk|class|meeting|lecture|standing|anywhere|everywhere
+      sleep inertia
       feel|am ~ wrecked|corpse|shell|spent|fried|cooked|wiped|bushed|sapped|zapped|useless
       crash|slump|flag|fade|wall ~ <number> pm, hit a wall, half asleep|dead|awake, eyes|eyelids ~ heavy
       barely function|awake|move, drag myself, like i ~ not|never sleep, feel ~ like? hell|dead|drunk

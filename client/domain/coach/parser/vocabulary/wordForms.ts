@@ -51,7 +51,7 @@ export const IGNORED_WORDS = new Set(
   splitWords(`
     a an the so very really rly just literally actually honestly basically kinda sorta quite pretty
     super totally even ever fucking fkn effing freaking damn bloody please pls plz lol lmao tbh ugh
-    um omg wtf soo genuinely seriously simply
+    um omg wtf soo genuinely ish lil seriously simply
   `),
 );
 

@@ -1,0 +1,20 @@
+import type { Topic } from '@shared/coach/question';
+
+import type { Rule } from './rule';
+
+/** The weakest evidence, in order of precedence. It applies only to text with no other topic. */
+export const FALLBACK_TOPIC_RULES = new Map<Topic, Rule>([
+  ['awakenings', { hints: 'up ~ night|again|twice|dawn, times ~ night, disturb|disturbed' }],
+  [
+    'latency',
+    {
+      hints: `
+        asleep, take|took ~ hour|ages|forever|long|minutes, get|go off, i am still? up
+        is <number> am, eyes ~ open|close|shut, sleep ~ not come|happen
+      `,
+    },
+  ],
+  ['duration', { hints: 'hours ~ night|sleep|bed, sleep|get ~ hours, enough, short night' }],
+  ['schedule', { hints: 'bed|sleep ~ <number>|early|late|time, late|early|time ~ bed|sleep' }],
+  ['fatigue', { hints: 'feel ~ morning|day|today, mornings is, rest|recover|recovery' }],
+]);
