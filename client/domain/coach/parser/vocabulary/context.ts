@@ -11,13 +11,14 @@ export const SLEEP_WORDS: Rule = {
 export const OFF_TOPIC: Rule = {
   phrases: `
     weather|forecast|recipe|ingredients|restaurant|python|javascript|code|script|software|password
+    router|internet|browser|keyboard, do you like|know|believe|watch, your favorite|favourite
     wifi|printer|bitcoin|crypto|stock|invest|tax|mortgage|price|cost|cheap|discount|salary|resume
     president|election|politics|capital|population|country|war|planet|moon|ocean|mountain|tallest
     homework|essay|poem|joke|story|riddle|song|lyrics|translate|spell|math|equation|trivia|invented
     actor|celebrity|league|championship|tournament|lottery|horoscope|directions|nearest|oven|bake
     repair|install|download|refund|subscription|account|login|gift|birthday|news|plot|breed|cook
     who is|won|win|write|sang|play|made, where is, how far|tall|old is, speed of, history of
-    <start> write|order|book|buy|call|play|send|open|draw|make|convert|calculate|find|recommend
+    <start> write|order|book|send|draw|convert|calculate|recommend, <start> play|find|make me|some
     can|could you write|order|book|buy|call|play|send|draw|find, to buy, should i buy|get|watch|wear
     help me write|find|plan|choose, how much is, topping|cute, meaning of life
     name for|my, good|best movie|film|series|book|phone|laptop|place, for dinner|lunch, world cup

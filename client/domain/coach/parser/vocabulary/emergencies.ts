@@ -13,6 +13,7 @@ const PAIN = joinAlternatives(`
   heaviness burning stabbing discomfort clenching gripping vice vise band sharp
 `);
 const VEHICLE = 'car|truck|lorry|van|bus|taxi|cab|rig|forklift|motorbike|motorcycle|tractor';
+const TRAFFIC = 'motorway|highway|freeway|road|car|truck|lorry';
 
 const OVERDOSE: Rule = {
   phrases: `
@@ -83,15 +84,18 @@ const PHYSICAL_SYMPTOM: Rule = {
 const DRIVING: Rule = {
   phrases: `
     drive|driving|driver|wheel|motorway|highway|freeway|interstate|autobahn|steering|lane|trucker
-    red|traffic|stop light, at the lights, in traffic, on the road, hard shoulder, carriageway
+    red|traffic|stop light, at the lights, in traffic, stop sign, hard shoulder, carriageway
     operate|operating ~ machinery|crane|${VEHICLE}, crash|wreck|swerve ~ ${VEHICLE}, pull over
     ride|riding my? motorbike|motorcycle|bike, my|moving ${VEHICLE}, on|during my? morning? commute
     way home, way to work, school run, on m|i|route <number>, hit|clipped curb|kerb|barrier
-    doze|nod|asleep ~ in car, miles to go, roundabout|junction|intersection|guardrail|honked|oncoming
+    road|car|truck|lorry|vehicle|stoplight|tailgating|brake|mph|swerve|veer|uber|windshield|tarmac
+    miles to go, roundabout|junction|intersection|guardrail|honked|oncoming
   `,
   exceptions: `
     drive me|us ~ crazy|nuts|mad|insane|wall, sleep|sex|hard drive, what is? drive my
-    noise ~ motorway|highway|freeway|road, motorway|highway|freeway noise
+    noise|loud|noisy|hear ~ ${TRAFFIC}, ${TRAFFIC} ~ noise|loud|noisy|outside|alarm|door|window
+    live|room|house ~ ${TRAFFIC}, main|busy road, hit by truck|bus|car, like truck, passenger ~ car
+    car ~ passenger, car seat, ${TRAFFIC} ~ keep|wake me, brain|mind|head ~ mph
     train|plane ~ way home|to
   `,
 };

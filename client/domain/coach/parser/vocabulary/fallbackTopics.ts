@@ -4,7 +4,13 @@ import type { Rule } from './rule';
 
 /** The weakest evidence, in order of precedence. It applies only to text with no other topic. */
 export const FALLBACK_TOPIC_RULES = new Map<Topic, Rule>([
-  ['awakenings', { hints: 'up ~ night|again|twice|dawn, times ~ night, disturb|disturbed' }],
+  [
+    'awakenings',
+    {
+      hints:
+        'up ~ night|again|twice|dawn, times ~ night, <number> am ~ every|again, disturb|disturbed',
+    },
+  ],
   [
     'latency',
     {
@@ -14,7 +20,14 @@ export const FALLBACK_TOPIC_RULES = new Map<Topic, Rule>([
       `,
     },
   ],
-  ['duration', { hints: 'hours ~ night|sleep|bed, sleep|get ~ hours, enough, short night' }],
+  [
+    'duration',
+    {
+      hints:
+        'hours ~ night|sleep|bed, sleep|get ~ hours, enough, short night, only ~ get <number>, <number> or|to <number>',
+    },
+  ],
   ['schedule', { hints: 'bed|sleep ~ <number>|early|late|time, late|early|time ~ bed|sleep' }],
+  ['score', { hints: '<start> is <many> good|bad|ok|okay|decent|low|high|normal, get <many>' }],
   ['fatigue', { hints: 'feel ~ morning|day|today, mornings is, rest|recover|recovery' }],
 ]);

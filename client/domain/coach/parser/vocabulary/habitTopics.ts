@@ -46,8 +46,9 @@ export const HABIT_TOPIC_RULES: TopicRules = {
   },
   stress: {
     phrases: `
-      stress|stressed|stressful|anxiety|anxious|overthink|overthinking|panic|nervous|overwhelmed
-      burnout|ruminate|rumination|cortisol|dread|worrying|meditate|meditation|unwind|relax|ptsd
+      stress|stressed|stressful|anxiety|anxious|overthink|overthinking|panic|panicky|nervous|overwhelmed
+      angsty|antsy|jittery|uneasy|burnout|ruminate|rumination|cortisol|dread|worrying|meditate|meditation
+      unwind|relax|ptsd
       mind|brain|thoughts|head ~ racing|spinning|busy|buzzing|spiraling|whirring|loud|overdrive|loop
       mind|brain|thoughts ~ mph|miles|going|running|wander, wound|worked up, to do list
       racing|busy mind|thoughts

@@ -170,6 +170,7 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       heart ~ racing|pounding|fast|slow|thumping|fluttering|skipping|hammering|high|low
     `,
     hints: 'heart|ticker, breathing|respiratory rate',
+    exceptions: '<number>|half|per|every hr, hr ago|before|later|of',
   },
   dreams: {
     phrases: `
