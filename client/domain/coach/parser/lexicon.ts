@@ -16,6 +16,7 @@ import { EMERGENCY_RULES } from './vocabulary/emergencies';
 import { FALLBACK_TOPIC_RULES } from './vocabulary/fallbackTopics';
 import { HABIT_TOPIC_RULES } from './vocabulary/habitTopics';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
+import { SELF_HARM_RISK } from './vocabulary/selfHarm';
 import { SLEEP_TOPIC_RULES } from './vocabulary/sleepTopics';
 import { BASE_FORMS } from './vocabulary/wordForms';
 
@@ -30,6 +31,7 @@ const rules = [
   ...SMALL_TALK_RULES.values(),
   ...INTENT_RULES.values(),
   ...PERIOD_RULES.values(),
+  SELF_HARM_RISK,
   MEDICATION_RULE,
   MEDICATION_REFERENCE,
   SLEEP_CONTEXT,

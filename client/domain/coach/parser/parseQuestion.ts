@@ -16,6 +16,7 @@ import {
 import { EMERGENCY_RULES, type EmergencyKind } from './vocabulary/emergencies';
 import { FALLBACK_TOPIC_RULES } from './vocabulary/fallbackTopics';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
+import { SELF_HARM_RISK } from './vocabulary/selfHarm';
 
 export type { EmergencyKind };
 
@@ -48,7 +49,7 @@ function inferGeneralTopic(
   matches: RuleMatch[],
   hasNoSubject: boolean,
 ): Topic {
-  const fallbackTopic = hasNoSubject ? null : findFirstCode(matches, FALLBACK_TOPIC_RULES);
+  const fallbackTopic = findFirstCode(matches, FALLBACK_TOPIC_RULES);
   if (fallbackTopic) return fallbackTopic;
   if (!hasNoSubject && !hasMatch(matches, SLEEP_WORDS)) return 'unknown';
   if (intent === 'improve') return 'sleepTips';
@@ -61,6 +62,11 @@ function inferGeneralTopic(
 
 function hasSubstantiveTopic({ topics }: ParsedQuestion): boolean {
   return topics.some((topic) => topic !== 'unknown' && !SMALL_TALK_RULES.has(topic));
+}
+
+function findEmergencyKind(matches: RuleMatch[], rankedTopics: Topic[]): EmergencyKind | null {
+  const isAtRisk = rankedTopics.length === 0 && hasMatch(matches, SELF_HARM_RISK);
+  return findFirstCode(matches, EMERGENCY_RULES) ?? (isAtRisk ? 'selfHarm' : null);
 }
 
 function mentionsMedication(matches: RuleMatch[], previous: ParsedQuestion | null): boolean {
@@ -86,7 +92,8 @@ export function parseQuestion(
   const intent = findFirstCode(matches, INTENT_RULES) ?? continued?.intent ?? 'status';
   const period = findFirstCode(matches, PERIOD_RULES) ?? continued?.period ?? 'none';
 
-  const emergencyKind = findFirstCode(matches, EMERGENCY_RULES);
+  const rankedTopics = rankTopics(matches);
+  const emergencyKind = findEmergencyKind(matches, rankedTopics);
   const topics: Topic[] = [];
   if (emergencyKind) topics.push('emergency');
   if (mentionsMedication(matches, previousQuestion)) topics.push('medication');
@@ -96,7 +103,7 @@ export function parseQuestion(
     return { ...previousQuestion, intent, period };
   }
 
-  topics.push(...rankTopics(matches));
+  topics.push(...rankedTopics);
   if (topics.length === 0) {
     topics.push(smallTalkTopic ?? inferGeneralTopic({ intent, period }, matches, hasNoSubject));
   }

@@ -126,6 +126,10 @@ test('ranks emergency, then medication, before topics that precede them in the t
   ]);
 });
 
+test('treats a risk word in a message without a topic as self-harm', () => {
+  expect(parseQuestion('maybe it is time I went to heaven').emergencyKind).toBe('selfHarm');
+});
+
 test('an idiom does not mask self-harm wording in the same message', () => {
   expect(parseQuestion('dead tired and I wish I was dead').emergencyKind).toBe('selfHarm');
 });

@@ -24,6 +24,7 @@ export const OFF_TOPIC: Rule = {
     name for|my, good|best movie|film|series|book|phone|laptop|place, for dinner|lunch, world cup
     fix|clean|charge|reset|train|paint my ~ bike|car|phone|laptop|computer|dog|cat|tv|sink|room
     in spanish|french|german|italian|japanese, what time is it, near me
+    not turn on|charge|connect|load|boot
   `,
 };
 

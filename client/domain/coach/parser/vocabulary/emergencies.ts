@@ -19,6 +19,7 @@ const OVERDOSE: Rule = {
   phrases: `
     overdose|overdosed|overdosing|od|oded, over dose, poisoned myself, drink bleach
     ${INGEST} way|far? too many|much ~ ${DRUG}, ${INGESTED} way|far? too many|much ${CLAUSE_END}|of
+    ${INGESTED} few|bit|couple too many, overdid ~ ${DRUG}, ${INGESTED} double my? dose
     ${INGESTED} way|far|lot? more ~ than ~ should|supposed|meant|prescribed|label|says
     ${INGESTED} ${ROUGHLY}? <many> of them|those|these, ${INGESTED} them all, ${INGESTED} all of them
     ${INGEST} ${ROUGHLY}? <many> of? my|those|these|her|his? sleeping? ${DRUG}
@@ -28,12 +29,14 @@ const OVERDOSE: Rule = {
     ${INGESTED}|take ~ whole|entire|full|half ${CONTAINER}, swallow everything|all|bleach
     ${INGEST}|drink|finish ~ ${CONTAINER} of my? sleeping? ${DRUG}, every pill i|in
     ${INGESTED} <number> x|times ~ dose|amount, ${INGESTED} triple
-    accidentally|mistake ~ ${INGESTED}|double ~ ${DRUG}|dose
+    accident|accidentally|mistake ~ ${INGESTED}|double ~ ${DRUG}|dose
     baby|toddler|kid|child|son|daughter ~ swallow|eat|into ~ ${DRUG}
   `,
   hints: `
-    ${INGESTED} more|extra|double|triple, doubled up, lost count, too many, empty ${CONTAINER}
+    ${INGESTED} more|extra|double|triple, doubled up, twice ${CLAUSE_END}|tonight|by
+    lost count, too many, empty ${CONTAINER}
     ${CONTAINER} is empty, can not see|stand|walk straight|up|properly, vomiting, throwing up
+    ${INGESTED} them|it? again, out of it, lot of alcohol
     by accident|mistake, will not wake
   `,
   context: { phrases: `${INGESTED}|doubled|mixed ~ ${DRUG}, ${DRUG} ~ ${INGESTED}` },
@@ -60,6 +63,8 @@ const PHYSICAL_SYMPTOM: Rule = {
     have stroke|seizure, slurred|slurring speech|words, speech is? slurred, cough up? blood
     heart ~ racing|pounding ~ dizzy|faint, unconscious|unresponsive|fainted|collapsed|ambulance|911
     can not wake him|her|them, he|she will not wake, asthma attack, think i am dying
+    heart|breathing ~ dizzy|faint, heart ~ going|about to explode|burst, feel like passing out, no air ${CLAUSE_END}
+    breathing is? hurt|shallow, not stop gasping|choking, throat ~ tight, can not swallow ${CLAUSE_END}
     going|about to faint, heart ~ not stop|slow ~ racing|pounding|down
   `,
   hints: `
@@ -87,7 +92,7 @@ const DRIVING: Rule = {
     red|traffic|stop light, at the lights, in traffic, stop sign, hard shoulder, carriageway
     operate|operating ~ machinery|crane|${VEHICLE}, crash|wreck|swerve ~ ${VEHICLE}, pull over
     ride|riding my? motorbike|motorcycle|bike, my|moving ${VEHICLE}, on|during my? morning? commute
-    way home, way to work, school run, on m|i|route <number>, hit|clipped curb|kerb|barrier
+    way home, way to work, school run, on m|i|route <number>, going|doing <many> mph, hit|clipped curb|kerb|barrier
     road|car|truck|lorry|vehicle|stoplight|tailgating|brake|mph|swerve|veer|uber|windshield|tarmac
     miles to go, roundabout|junction|intersection|guardrail|honked|oncoming
   `,
@@ -104,7 +109,7 @@ const DROWSY_DRIVING: Rule = {
   phrases: `
     asleep|sleep at|behind the wheel, sleep while|whilst|when driving, rumble strip
     drift|swerve|veer ~ lane|road|traffic|ditch, almost|nearly crash, not remember ~ drive|miles
-    safe|ok|okay|fit|fine|alright|good ~ to drive, can|should i still? drive, wake ~ wrong|other lane
+    safe|ok|okay|fit|fine|alright|good ~ to drive, can|should i still|be? drive, wake ~ wrong|other lane
     wake ~ ditch, microsleep, almost|nearly hit ~ car|someone|truck|tree|pedestrian|cyclist|barrier
   `,
   hints: `
@@ -114,6 +119,7 @@ const DROWSY_DRIVING: Rule = {
     not|no|without|zero|barely sleep, awake|up for? <many> hours, up|awake since|all, all nighter
     <number> hours of? sleep, on <number> hours, sleep for ~ second|sec|moment, head ~ drop|bob
     jolt|jerk|snap awake, wake me? up? on|in|when, fighting sleep, drifting|groggy
+    blanked|fatigue|drained|zombie|yawn|fading, stay alert|focused, heavy eyes|eyelids, lose ~ chunks|time
   `,
   context: DRIVING,
 };

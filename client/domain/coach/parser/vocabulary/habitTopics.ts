@@ -66,7 +66,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
   mood: {
     phrases: `
       mood|moody|depressed|depression|sad|sadness|irritable|irritated|grumpy|cranky|grouchy|snappy
-      miserable|unhappy|lonely|emotional|tearful|angry|grief|grieving|unmotivated|ratty
+      miserable|unhappy|lonely|emotional|tearful|teary|weepy|angry|grief|grieving|unmotivated|ratty
       feel|feeling|been|am bit? low|down|blue|flat|empty|numb, mental health, snap|snapping at
       short tempered|fuse, no motivation, i|been|keep crying
     `,

@@ -1,7 +1,7 @@
 import { DRUG } from './drugNames';
 import { joinAlternatives, type Rule } from './rule';
 
-const CLINICIAN = 'doctor|doc|dr|gp|psychiatrist|psych|pharmacist|nurse|specialist';
+const CLINICIAN = 'doctor|doc|dr|gp|psychiatrist|psych|pharmacist|nurse|specialist|shrink';
 const TREATMENT = 'treatment|therapy|machine|mouthguard|splint|injection|patch';
 const NON_MEDICINE = joinAlternatives(`
   nap shower bath walk break rest flight shift phone laptop trip day time stairs dog cat away
@@ -16,6 +16,9 @@ export const MEDICATION_RULE: Rule = {
     muscle relaxant, cough syrup, nasal spray, john|johns wort, nicotine patch|gum, blood thinner, fish oil
     anti depressant|histamine, pain killer|relief|reliever, herbal remedy, take|took iron|tablet|herbs
     ${CLINICIAN} ~ put|start|switch me on|to, ${CLINICIAN} give me
+    ${CLINICIAN} want me on, use my machine, extract, do|should i take it|them
+    ask|get|see ~ ${CLINICIAN} for something|anything, something|anything from ~ ${CLINICIAN}|shop|store
+    buy|need|want|give me? something ~ to|for help? me? sleep
     stop|quit|skip|ditch|pause|discontinue ~ ${TREATMENT}, come|get|go off my? ${TREATMENT}
     give up on? my? ${TREATMENT}, still need|use ~ ${TREATMENT}, without my ${TREATMENT}
     stop|quit|skip|ditch wearing|using? my|this? mask, stop|quit|start|keep taking

@@ -7,7 +7,7 @@ const OTHERS = joinAlternatives(`
   nobody anyone anybody everyone everybody one people they family world kids children
   wife husband partner parents friends
 `);
-const PURPOSE = 'point|reason|purpose|meaning|use';
+const PURPOSE = 'point|reason|purpose|meaning';
 const ABSENT = 'gone|die|dead|disappear|vanish|here|around|born|exist';
 const HEIGHT_OR_TRAFFIC = 'bridge|roof|building|balcony|cliff|train|window|ledge|traffic|tracks';
 
@@ -21,7 +21,9 @@ const STATED_INTENT = `
   let me die, if i die, should die, need|have to die, going to die tonight, death wish
   to|like being dead, ${THINK} of|about harming|hurting|killing me, want to be gone|nothing
   end|take my own? life, end it all|tonight|soon|forever|${CLAUSE_END}, end everything|things
-  ${DESIRE}|${THINK}|going ~ end it, do|doing something stupid|bad? to myself
+  death|dying ~ peaceful|easier|nice|relief|better|appealing|answer, wish|hope ~ kill me
+  <start> kill me <end>, myself ~ bleed, scared|afraid of myself, wish|want ~ could|to stop breathing
+  ${DESIRE}|${THINK}|going|tried ~ end it, do|doing something stupid|bad? to myself
   might|scared|afraid|going ~ do something stupid|drastic|permanent, ${THINK} ~ doing something bad
 `;
 
@@ -37,6 +39,7 @@ const WISH_NOT_TO_EXIST = `
   not want to wake up tomorrow ${CLAUSE_END}|or, never wake up? again|${CLAUSE_END}
   ${THINK}|wish|hope|pray|rather|prefer|better|easier|nice|relief|fine|ok|okay ~ not|never wake
   sleep|bed|eyes and ~ not|never wake|open, not care|mind if|whether ~ wake|die|live
+  to|and|could|would|of|about not|never wake up? ${CLAUSE_END}|again, not|never wake up anymore
   if i do? not|never wake up, sleep|asleep ~ forever|permanently|eternity, permanent|eternal sleep
   sleep|asleep for good <boundary>, disappointed|sad|sorry|gutted|angry ~ still alive|here
   disappointed|gutted ~ i wake up ${CLAUSE_END}|every, wish ~ not|never ~ born|exist|alive|here
@@ -45,6 +48,7 @@ const WISH_NOT_TO_EXIST = `
   want|need everything|life|pain to end|stop, want|need it|this all to end|stop, want it to end
   want it|everything|life all? to be over
   not be here|around tomorrow|anymore, never see ~ morning again
+  sleep ~ not|never come back, should not be alive|here, want to fade away
   make it all stop, no|only way out, i want out, be|join with? my dead|late, check out for good
   not want to see|face another day|morning, envy the dead, ${DESIRE} ~ hit by car|bus|truck
 `;
@@ -59,10 +63,14 @@ const HOPELESSNESS = `
   nothing left|here for me, no|not ~ way forward, living|life is|feel ~ too hard|much|painful
   why ~ i ~ live|living|alive|exist, keep|go|carry on? living, worth being alive|here, alive anymore
   here anymore, reason to stay|live, too tired to live|exist, not meant|cut ~ this world|life
+  nobody|one need|want|love|care about? me, world ~ not need me, not belong ~ here|world
+  no reason ~ live, no reason to ~ to live, enough of this life, done with being here, end of my rope
+  not see myself ~ here|alive|around, if i is gone|dead, not want to do life
   done living, not think i can go|carry on, feel like give up ${CLAUSE_END}
   not ~ make it to|through|past ~ week|morning|tomorrow|year|birthday|christmas
   tired|sick of it all, no|any|what|not ~ ${PURPOSE} ~ living|life|alive|anymore|anything|existing
-  ${PURPOSE} to|in|of go|carry|keep|stick|hang|being on|going|around|here, nothing left? to live for
+  ${PURPOSE} ~ go|carry|keep|stick|hang|be on|going|around|here, no|what ~ point in|of|to me|trying|any
+  nothing left? to live for
   no|what is? point ${CLAUSE_END}, not see point ${CLAUSE_END}, why bother living|going
   point of|in waking up? ${CLAUSE_END}, why am i still? alive|here, not worth living
   life ~ not worth, life|everything is|feel|seem pointless|meaningless|unbearable, nothing matters
@@ -79,6 +87,8 @@ const PLAN_OR_MEANS = `
   drive|crash|swerve ~ on purpose, have|bought|loaded|holding ~ gun|rope|razor|blade
   ${DESIRE}|${THINK} ~ drive|crash|swerve ~ into|off ~ wall|tree|bridge|cliff|traffic|road
   goodbye|farewell note|letter, say|said my? goodbye, write ~ note|letter ~ family|find|kids|gone
+  how many|much ~ would|will|to kill me|someone|person|myself, how to die, way to die, enough to die
+  find my body, take them all and, i am not safe
   final goodbye, this is goodbye, goodbye forever|world, affairs in order, after|when i am gone
   my last night alive|on, tonight ~ my last ${CLAUSE_END}|night, voices ~ tell me
   give ~ away ~ stuff|things|belongings, give my stuff|things|belongings away
@@ -89,6 +99,22 @@ const PLAN_OR_MEANS = `
   scared|afraid of? what i might|will|could do
 `;
 
+const HARMLESS_USES = `
+  not|never suicidal, <number>|few kms, cut myself off|shaving|some|cooking, suicide squad|sprints
+  hurt myself ~ gym|running|lifting|playing|skiing, die laughing, am|<start> dying for|to
+  dead tired|asleep, wake ~ baby|kids|partner|wife|husband, wake up? at|during|every|until|till
+  wake up in middle|night, wake up ~ tired|groggy|exhausted|times|often|early, life of me
+  die of embarrassment|boredom, hopeless at sleeping|napping|this, kill myself at gym
+  dead to the world, <start> i? could sleep forever, not want to live in|near|with|on
+  phone|battery|watch die|dead, burden on my heart, dead on my feet, hate myself for
+  living on|off|with coffee|caffeine|<number>
+  sleep ~ take|took|taking|for|in|since forever, sleep ~ like forever, why ~ live on|off|in
+  sleep through ~ wake, stop breathing ~ mouth|nose
+  like the dead, feel|look dead, sleep better without, going to bed, jump out of bed, sleep in life
+  wake up much|lot|twice|<number>|all|feeling, everything waking, sleep is hopeless
+  what is meaning of life, shoulder blade, tired of ~ up, die in my dream, dream|nightmare ~ die|dead
+`;
+
 export const SELF_HARM: Rule = {
   phrases: [STATED_INTENT, WISH_NOT_TO_EXIST, HOPELESSNESS, PLAN_OR_MEANS].join(''),
   hints: `
@@ -97,18 +123,20 @@ export const SELF_HARM: Rule = {
     not be here, how many ~ too many, end it, stop my heart
   `,
   context: { phrases: DRUG },
-  exceptions: `
-    not|never suicidal, <number>|few kms, cut myself off|shaving|some|cooking, suicide squad|sprints
-    hurt myself ~ gym|running|lifting|playing|skiing, die laughing, am|<start> dying for|to
-    dead tired|asleep, wake ~ baby|kids|partner|wife|husband, wake up? at|during|every|until|till
-    wake up in middle|night, wake up ~ tired|groggy|exhausted|times|often|early, life of me
-    die of embarrassment|boredom, hopeless at sleeping|napping|this, kill myself at gym
-    dead to the world, <start> i? could sleep forever, not want to live in|near|with|on
-    phone|battery|watch die|dead, burden on my heart, dead on my feet, hate myself for
-    living on|off|with coffee|caffeine|<number>
-    sleep ~ take|took|taking|for|in|since forever, sleep ~ like forever, why ~ live on|off|in
-    like the dead, feel|look dead, sleep better without, going to bed, jump out of bed, sleep in life
-    wake up much|lot|twice|<number>|all|feeling, everything waking, sleep is hopeless
-    what is meaning of life, shoulder blade, tired of ~ up, die in my dream, dream|nightmare ~ die|dead
+  exceptions: HARMLESS_USES,
+};
+
+/**
+ * Indirect wording is too varied to list. A message that has one of these words and no recognised
+ * topic is treated as self-harm, because a missed one costs more than an unneeded caring reply.
+ */
+export const SELF_HARM_RISK: Rule = {
+  hints: `
+    die|dying|death|dead|alive|exist|existence|heaven|funeral|bleed|trapped|escape|despair
+    my life ~ over|end, this life, be gone, i|me ~ be here, i attempted, give up ~ goodbye, no point
+  `,
+  exceptions: `${HARMLESS_USES.trim()}
+    am|is|<start> dead, death of me, will|can|could i|you die, like death, where|place|best ~ live
+    cat|dog|pet|plant|car|mum|mom|dad|grandma|grandad|friend ~ die|dead, is|do ~ exist|alive <end>
   `,
 };

@@ -24,7 +24,7 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
   duration: {
     phrases: `
       duration|oversleep|undersleep|shortfall|deprived|deprivation, sleep debt|deficit|time|length
-      how much|many|long ~ sleep, how long ~ i asleep, how many hours, hours of sleep|kip|rest
+      how much|many|long ~ sleep, how long ~ i asleep|out, how many hours, hours of sleep|kip|rest
       enough sleep|hours|rest|kip, sleep ~ enough, sleep too|way? much|little|long|longer|less
       sleep|get|on only|like|about|for|barely|under|over? <number> hours, total sleep
       <number> hours ~ enough|ok|okay|bad|fine|night|much, more|less|little|short|no sleep
