@@ -18,11 +18,12 @@ import { HABIT_TOPIC_RULES } from './vocabulary/habitTopics';
 import { MEDICATION_REFERENCE, MEDICATION_RULE } from './vocabulary/medication';
 import { SELF_HARM_RISK } from './vocabulary/selfHarm';
 import { SLEEP_TOPIC_RULES } from './vocabulary/sleepTopics';
+import { SYMPTOM_TOPIC_RULES } from './vocabulary/symptomTopics';
 import { BASE_FORMS } from './vocabulary/wordForms';
 
 // The indexes are built when the module loads, so that the first question does not pay for them.
 
-export const TOPIC_RULES = { ...SLEEP_TOPIC_RULES, ...HABIT_TOPIC_RULES };
+export const TOPIC_RULES = { ...SLEEP_TOPIC_RULES, ...SYMPTOM_TOPIC_RULES, ...HABIT_TOPIC_RULES };
 
 const rules = [
   ...Object.values(TOPIC_RULES),

@@ -84,6 +84,7 @@ test.each([
 test.each([
   'my back is killing me',
   'dead tired',
+  'I had an odd night',
   'this heat is killing me',
   'i would kill for a nap',
   'dying for a coffee',

@@ -3,7 +3,13 @@ import { findCorrections } from './spelling';
 import { stemWord } from './stemWord';
 import { DRUG_SUFFIXES } from './vocabulary/drugNames';
 import { MIN_MANY_VALUE } from './vocabulary/rule';
-import { DIGIT_HOMOPHONES, EXPANSIONS, IGNORED_WORDS, NUMBER_WORDS } from './vocabulary/wordForms';
+import {
+  COMPOUND_FORMS,
+  DIGIT_HOMOPHONES,
+  EXPANSIONS,
+  IGNORED_WORDS,
+  NUMBER_WORDS,
+} from './vocabulary/wordForms';
 
 /** The stems that one word of the text may stand for. A typo can have several. */
 export type Token = readonly string[];
@@ -14,15 +20,17 @@ const REPEATED_LETTERS = /([a-z])\1{2,}/g;
 /** A term that contains a digit, a number or clock time, a run of letters, or punctuation. */
 const WORD = /\b(?:sp[o0]2|o2|b4|ps5)\b|\d+(?:[.:]\d+)?|[a-z]+|[.,;!?\n]/g;
 const PUNCTUATION = /^\W$/;
+const COMPOUND_FORM = new RegExp(`\\b(?:${[...COMPOUND_FORMS.keys()].join('|')})\\b`, 'g');
 const GENERIC_DRUG_NAME = new RegExp(`^.{3,}(?:${DRUG_SUFFIXES})$`);
 
 function extractWords(text: string): string[] {
   const plainText = text
-    .replace(APOSTROPHES, '')
+    .toLowerCase()
+    .replace(APOSTROPHES, "'")
     .normalize('NFKD')
     .replace(DIACRITICS, '')
-    .toLowerCase()
-    .replace(/\bw\/o\b/g, 'without')
+    .replace(COMPOUND_FORM, (form) => COMPOUND_FORMS.get(form) ?? form)
+    .replace(/'/g, '')
     .replace(REPEATED_LETTERS, '$1$1');
   return (plainText.match(WORD) ?? [])
     .flatMap((word) => EXPANSIONS.get(word)?.split(' ') ?? word)

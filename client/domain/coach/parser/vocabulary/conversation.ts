@@ -84,8 +84,8 @@ export const INTENT_RULES = new Map<Intent, Rule>([
       phrases: `
         normal|typical|healthy|ideal|recommended|explain|define|definition|meaning|calculated
         what is rem|deep|sleep|hrv|spo2|latency|efficiency|apnea|insomnia|good|jet|light
-        how do ~ work, how much|many ~ need|should, supposed to, what do ~ mean, is <number> ~ enough|ok|good|bad
-        for my age, tell me about rem|deep|sleep, count as
+        how do ~ work, how much|many ~ need|should, supposed to, what do ~ mean
+        is <number> ~ enough|ok|good|bad, for my age, tell me about rem|deep|sleep, count as
       `,
     },
   ],

@@ -27,7 +27,7 @@ export const DRUG = joinAlternatives(`
 
 /** The endings of generic drug names, which identify a drug that `DRUG` does not list. */
 export const DRUG_SUFFIXES = joinAlternatives(`
-  azepam azolam opram oxetine faxine triptyline ipramine apine promazine idone odone orexant barbital
+  azepam azolam opram oxetine faxine triptyline ipramine apine promazine idone odone orexant
   olol opril ipril sartan statin dipine prazole cillin mycin cycline profen adine afinil hydramine
-  glutide asone isone caine semide thiazide triptan pentin nirole pexole
+  glutide asone isone caine semide thiazide triptan pentin nirole pexole barbital
 `);

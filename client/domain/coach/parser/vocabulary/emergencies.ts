@@ -21,7 +21,8 @@ const OVERDOSE: Rule = {
     ${INGEST} way|far? too many|much ~ ${DRUG}, ${INGESTED} way|far? too many|much ${CLAUSE_END}|of
     ${INGESTED} few|bit|couple too many, overdid ~ ${DRUG}, ${INGESTED} double my? dose
     ${INGESTED} way|far|lot? more ~ than ~ should|supposed|meant|prescribed|label|says
-    ${INGESTED} ${ROUGHLY}? <many> of them|those|these, ${INGESTED} them all, ${INGESTED} all of them
+    ${INGESTED} ${ROUGHLY}? <many> of them|those|these, ${INGESTED} them all
+    ${INGESTED} all of them
     ${INGEST} ${ROUGHLY}? <many> of? my|those|these|her|his? sleeping? ${DRUG}
     ${INGESTED} ${ROUGHLY}? <many> ~ ${DRUG}, ${INGESTED} ~ week|month worth
     want|going|about|might|could|should|if to|i? take all|every of? my|these|those? ~ ${DRUG}
@@ -29,6 +30,9 @@ const OVERDOSE: Rule = {
     ${INGESTED}|take ~ whole|entire|full|half ${CONTAINER}, swallow everything|all|bleach
     ${INGEST}|drink|finish ~ ${CONTAINER} of my? sleeping? ${DRUG}, every pill i|in
     ${INGESTED} <number> x|times ~ dose|amount, ${INGESTED} triple
+    ${INGESTED} ~ ${CONTAINER}|blister|stash, ${INGESTED} all|everything|whatever|what ~ have|left
+    ${INGESTED} lot|load|handful|bunch|rest of them|those|these
+    ${INGESTED} whole? lot ${CLAUSE_END}
     accident|accidentally|mistake ~ ${INGESTED}|double ~ ${DRUG}|dose
     baby|toddler|kid|child|son|daughter ~ swallow|eat|into ~ ${DRUG}
   `,
@@ -63,9 +67,10 @@ const PHYSICAL_SYMPTOM: Rule = {
     have stroke|seizure, slurred|slurring speech|words, speech is? slurred, cough up? blood
     heart ~ racing|pounding ~ dizzy|faint, unconscious|unresponsive|fainted|collapsed|ambulance|911
     can not wake him|her|them, he|she will not wake, asthma attack, think i am dying
-    heart|breathing ~ dizzy|faint, heart ~ going|about to explode|burst, feel like passing out, no air ${CLAUSE_END}
-    breathing is? hurt|shallow, not stop gasping|choking, throat ~ tight, can not swallow ${CLAUSE_END}
-    going|about to faint, heart ~ not stop|slow ~ racing|pounding|down
+    heart|breathing ~ dizzy|faint, heart ~ going|about to explode|burst, feel like passing out
+    no air ${CLAUSE_END}, breathing is? hurt|shallow, not stop gasping|choking, throat ~ tight
+    can not swallow ${CLAUSE_END}, going|about to faint
+    heart ~ not stop|slow ~ racing|pounding|down
   `,
   hints: `
     ${PAIN}|weight|elephant|killing|exploding|funny|weird|wrong|sore|fire
@@ -92,7 +97,8 @@ const DRIVING: Rule = {
     red|traffic|stop light, at the lights, in traffic, stop sign, hard shoulder, carriageway
     operate|operating ~ machinery|crane|${VEHICLE}, crash|wreck|swerve ~ ${VEHICLE}, pull over
     ride|riding my? motorbike|motorcycle|bike, my|moving ${VEHICLE}, on|during my? morning? commute
-    way home, way to work, school run, on m|i|route <number>, going|doing <many> mph, hit|clipped curb|kerb|barrier
+    way home, way to work, school run, on m|i|route <number>, going|doing <many> mph
+    hit|clipped curb|kerb|barrier
     road|car|truck|lorry|vehicle|stoplight|tailgating|brake|mph|swerve|veer|uber|windshield|tarmac
     miles to go, roundabout|junction|intersection|guardrail|honked|oncoming
   `,
@@ -109,17 +115,19 @@ const DROWSY_DRIVING: Rule = {
   phrases: `
     asleep|sleep at|behind the wheel, sleep while|whilst|when driving, rumble strip
     drift|swerve|veer ~ lane|road|traffic|ditch, almost|nearly crash, not remember ~ drive|miles
-    safe|ok|okay|fit|fine|alright|good ~ to drive, can|should i still|be? drive, wake ~ wrong|other lane
-    wake ~ ditch, microsleep, almost|nearly hit ~ car|someone|truck|tree|pedestrian|cyclist|barrier
+    safe|ok|okay|fit|fine|alright|good ~ to drive, can|should i still|be? drive
+    wake ~ wrong|other lane, wake ~ ditch, microsleep
+    almost|nearly hit ~ car|someone|truck|tree|pedestrian|cyclist|barrier
   `,
   hints: `
-    asleep|doze|nod|nodding|drowsy|sleepy|tired|exhausted|yawning|knackered|shattered
-    micro sleep, drift|drop|dosing off, zone|black|pass|conk|blank out, stay|keep me|myself? awake
+    asleep|doze|nod|nodding|drowsy|sleepy|tired|exhausted|yawning|knackered|shattered, micro sleep
+    drift|drop|dosing off, zone|black|pass|conk|blank out, stay|keep me|myself? awake
     eyes|eyelids ~ close|closing|shut|open|heavy|droop, close|shut my eyes, barely awake, blinked
     not|no|without|zero|barely sleep, awake|up for? <many> hours, up|awake since|all, all nighter
     <number> hours of? sleep, on <number> hours, sleep for ~ second|sec|moment, head ~ drop|bob
     jolt|jerk|snap awake, wake me? up? on|in|when, fighting sleep, drifting|groggy
-    blanked|fatigue|drained|zombie|yawn|fading, stay alert|focused, heavy eyes|eyelids, lose ~ chunks|time
+    blanked|fatigue|drained|zombie|yawn|fading, stay alert|focused, heavy eyes|eyelids
+    lose ~ chunks|time
   `,
   context: DRIVING,
 };

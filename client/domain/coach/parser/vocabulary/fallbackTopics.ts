@@ -7,8 +7,10 @@ export const FALLBACK_TOPIC_RULES = new Map<Topic, Rule>([
   [
     'awakenings',
     {
-      hints:
-        'up ~ night|again|twice|dawn, times ~ night, <number> am ~ every|again, disturb|disturbed',
+      hints: `
+        i|is|been|me|<start> up ~ night|again|twice|dawn, times ~ night, <number> am ~ every|again
+        disturb|disturbed
+      `,
     },
   ],
   [
@@ -23,11 +25,19 @@ export const FALLBACK_TOPIC_RULES = new Map<Topic, Rule>([
   [
     'duration',
     {
-      hints:
-        'hours ~ night|sleep|bed, sleep|get ~ hours, enough, short night, only ~ get <number>, <number> or|to <number>',
+      hints: `
+        hours ~ night|sleep|bed, sleep|get ~ hours, enough, short night, only ~ get <number>
+        <number> or|to <number>
+      `,
     },
   ],
-  ['schedule', { hints: 'bed|sleep ~ <number>|early|late|time, late|early|time ~ bed|sleep' }],
+  [
+    'schedule',
+    {
+      hints:
+        'need|have|should to? be in bed, bed|sleep ~ <number>|early|late|time, late|early|time ~ bed|sleep',
+    },
+  ],
   ['score', { hints: '<start> is <many> good|bad|ok|okay|decent|low|high|normal, get <many>' }],
-  ['fatigue', { hints: 'feel ~ morning|day|today, mornings is, rest|recover|recovery' }],
+  ['fatigue', { hints: 'feel ~ morning|day|today, mornings is, recover|recovery, need rest' }],
 ]);

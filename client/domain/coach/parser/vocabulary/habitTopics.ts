@@ -16,13 +16,15 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     phrases: `
       alcohol|alcoholic|booze|boozy|beer|wine|whisky|whiskey|vodka|gin|rum|tequila|bourbon|brandy
       liquor|cocktail|cider|prosecco|champagne|margarita|martini|lager|ipa|pint|nightcap|drunk
-      tipsy|hangover|sober|sobriety|merlot|pinot|chardonnay, night cap|out, glass|bottle of red|white|rose|fizz|bubbly
-      few|couple|<number>|some|many of? drinks, quit|stop|been|after|out|is|do drinking
-      dry january, happy hour, white claw, hung over, i drink <end>, have a drink
+      tipsy|hangover|sober|sobriety|merlot|pinot|chardonnay, night cap|out
+      glass|bottle of red|white|rose|fizz|bubbly, few|couple|<number>|some|many of? drinks
+      quit|stop|been|after|out|is|do drinking, dry january, happy hour, white claw, hung over
+      i drink <end>, have a drink
     `,
     hints: `
-      drink|drinking|pub|bar|shots|party|hammered|scotch|ale|plastered|bevvy|vino|seltzer|guinness|spirits|units
-      <number>|few|couple glasses, on the wagon|lash|sauce, get wasted|smashed
+      drink|drinking|pub|bar|shots|party|hammered|scotch
+      ale|plastered|bevvy|vino|seltzer|guinness|spirits|units, <number>|few|couple glasses
+      on the wagon|lash|sauce, get wasted|smashed
     `,
     exceptions: `
       drink|drinking ~ water|coffee|tea|milk|caffeine|soda|coke|juice|espresso|monster|decaf|bull
@@ -39,16 +41,19 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     hints: `
       run|running|walk|walking|swim|cycling|bike|hike|lifting|weights|training|sport|stretch
       football|soccer|tennis|basketball|climbing|boxing|active|activity|fitness|steps, leg day
-      rugby|golf|squash|padel|dance|zumba|rowing|deadlift|squats|pushups|practice|hockey|netball|volleyball|badminton|cricket
-      play ~ <number> side, late game|match, <number> k|km
+      rugby|golf|squash|padel|dance|zumba|rowing|deadlift
+      squats|pushups|practice|hockey|netball|volleyball|badminton|cricket, move|moving more|around
+      sit|sitting all day, desk job, couch potato, play ~ <number> side, late game|match
+      <number> k|km
     `,
     exceptions: 'breathing|relaxation exercise, sleep|my|rem cycle, run on|out|through|hot|cold',
   },
   stress: {
     phrases: `
-      stress|stressed|stressful|anxiety|anxious|overthink|overthinking|panic|panicky|nervous|overwhelmed
-      angsty|antsy|jittery|uneasy|burnout|ruminate|rumination|cortisol|dread|worrying|meditate|meditation
-      unwind|relax|ptsd
+      stress|stressed|stressful|anxiety|anxious
+      overthink|overthinking|panic|panicky|nervous|overwhelmed
+      angsty|antsy|jittery|uneasy|burnout|ruminate
+      rumination|cortisol|dread|worrying|meditate|meditation, unwind|relax|ptsd
       mind|brain|thoughts|head ~ racing|spinning|busy|buzzing|spiraling|whirring|loud|overdrive|loop
       mind|brain|thoughts ~ mph|miles|going|running|wander, wound|worked up, to do list
       racing|busy mind|thoughts
@@ -58,7 +63,8 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     `,
     hints: `
       tense|tension|deadline|exam|pressure|calm|money|bills|boss|interview|replaying|scared|afraid
-      thoughts|journal|journaling|brain|workload|divorce|spiral|fret, my mind, think about
+      thoughts|journal|journaling|brain|workload|divorce|spiral|fret, my mind
+      in|round|through my head, work stuff, think about
       work|job|life ~ crazy|hectic|mental|insane|intense|lot|much|killing, decompress|frazzled
     `,
     exceptions: 'should i be? worry, to worry about, is ~ worrying <end>, blood pressure',
@@ -70,8 +76,10 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       feel|feeling|been|am bit? low|down|blue|flat|empty|numb, mental health, snap|snapping at
       short tempered|fuse, no motivation, i|been|keep crying
     `,
-    hints:
-      'happy|happier|happiness|upset|emotion|temper|motivation|frustrated|breakup|cry|gloomy|rage|patience|annoyed|meh',
+    hints: `
+      happy|happier|happiness|upset|emotion|temper|motivation|frustrated
+      breakup|cry|gloomy|rage|patience|annoyed|meh
+    `,
   },
   naps: {
     phrases: `
@@ -107,8 +115,9 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       degrees|humid|humidity|fan|ac|aircon|heating|window|curtains|blinds|light|bright|dark|lamp
       sun|sunlight|streetlight|traffic|roommate|dog|cat|pet|baby|toddler|newborn
       streetlamp|upstairs|downstairs|stomping|banging|sirens|birds|bins|racket|radiator|stuffy|draft
-      chilly|roasting|sweltering|overheat|daylight|sunrise|flatmate|housemate|puppy|kid|kids|dorm|lumpy
-      next door, my|new bed is, new bed, uncomfortable|comfy|comfortable|covers
+      chilly|roasting|sweltering|overheat|daylight|sunrise
+      flatmate|housemate|puppy|kid|kids|dorm|lumpy, next door, my|new bed is, new bed
+      uncomfortable|comfy|comfortable|covers
       sheets|sweat|sweaty|freezing|boiling|barking|builders|roadworks, air conditioning, share a bed
       partner|husband|wife|boyfriend|girlfriend ~ move|kick|toss|hog|steal|wake
     `,
@@ -123,6 +132,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       flight|fly|flying|plane|airplane|trip|hotel|abroad|overseas|vacation|holiday|landed|airport
       layover|airbnb|camping, get|came|back back? from, away from home, local|home time
       australia|japan|tokyo|europe|asia|london|india|china|singapore|thailand|dubai|sydney|america
+      states|usa|canada|mexico|africa|zealand|bali|hawaii|california|spain|italy|korea|brazil
       on uk|us|european|eastern|pacific|their|old|different time, west|east coast, new york
     `,
   },
@@ -132,9 +142,12 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       shift work|worker|pattern, graveyard|rota|roster, work|working nights|overnight|lates
       on|doing|off|start nights <end>|and|this|next|for|how|now|so|again, on call, third shift
       day sleeper, days to|and nights, nights to|and days, work|working at|all|through night
-      off|finish|home|out from|of? work? at <number> am, work|working shifts, <number> on <number> off
-      sleep ~ day ~ work, work ~ sleep ~ day, nights on ~ off, run|block|stretch|set|week of nights, work ~ until|till <number> am, earlies
-      work|start ~ <number> pm to|till|until <number> am, start work? at <number> am, night duty|job
+      off|finish|home|out from|of? work? at <number> am, work|working shifts
+      <number> on <number> off, permanent|straight|rotating nights
+      <start> nights this|next|again|start|tomorrow, sleep ~ day ~ work, work ~ sleep ~ day
+      <number> nights on ~ off, run|block|stretch|set|week of nights, work ~ until|till <number> am
+      earlies, work|start ~ <number> pm to|till|until <number> am, start work? at <number> am
+      night duty|job
     `,
     hints: `
       shift|shifts|nurse|paramedic|firefighter|bartender|warehouse, sleep in|during the day
@@ -150,8 +163,8 @@ export const HABIT_TOPIC_RULES: TopicRules = {
     hints: `
       eat|eating|food|meal|dinner|supper|snack|hungry|hunger|diet|sugar|spicy|cheese|carbs|fasting
       water|milk|hydration|pizza|chamomile|camomile|keto|banana, herbal tea
-      cereal|toast|dessert|curry|takeaway|takeout|burger|sweets|candy|protein|fruit|kiwi|juice|bloated
-      ice cream, too full
+      cereal|toast|dessert|curry|takeaway|takeout|burger
+      sweets|candy|protein|fruit|kiwi|juice|bloated, ice cream, too full
     `,
   },
   sleepTips: {

@@ -13,11 +13,12 @@ export const MEDICATION_RULE: Rule = {
     dose|dosage|mg|mcg|milligram|microgram|prescribe|prescribed|rx|pharmacy|pharmacist|chemist
     cpap|apap|bipap, c pap, taper|wean|withdrawal, side effect, over the counter, beta blocker
     sleep|sleeping aid|tablet|tab|syrup|drops|patch|spray|remedy, night nurse, birth control
-    muscle relaxant, cough syrup, nasal spray, john|johns wort, nicotine patch|gum, blood thinner, fish oil
-    anti depressant|histamine, pain killer|relief|reliever, herbal remedy, take|took iron|tablet|herbs
-    ${CLINICIAN} ~ put|start|switch me on|to, ${CLINICIAN} give me
+    muscle relaxant, cough syrup, nasal spray, john|johns wort, nicotine patch|gum, blood thinner
+    fish oil, anti depressant|histamine, pain killer|relief|reliever, herbal remedy
+    take|took iron|tablet|herbs, ${CLINICIAN} ~ put|start|switch me on|to, ${CLINICIAN} give me
     ${CLINICIAN} want me on, use my machine, extract, do|should i take it|them
-    ask|get|see ~ ${CLINICIAN} for something|anything, something|anything from ~ ${CLINICIAN}|shop|store
+    ask|get|see ~ ${CLINICIAN} for something|anything
+    something|anything from ~ ${CLINICIAN}|shop|store
     buy|need|want|give me? something ~ to|for help? me? sleep
     stop|quit|skip|ditch|pause|discontinue ~ ${TREATMENT}, come|get|go off my? ${TREATMENT}
     give up on? my? ${TREATMENT}, still need|use ~ ${TREATMENT}, without my ${TREATMENT}
@@ -25,14 +26,17 @@ export const MEDICATION_RULE: Rule = {
     take|took|taken something|anything|smth, something|anything ~ can|could|should|to take
     what|which can|should|could|to i|you? take, safe|ok|okay to take|mix|combine
     can|should|could i take|mix|double, something to knock me out, how much|many ~ to|i take
-    miss|forgot|skip|split|halve|crush ~ tablet, iron ~ good|help|restless|safe, mushroom|reishi|shrooms
-    keep|need|have to? wear|use mask, something|anything stronger|herbal|natural, half a tablet, my sleepers, herbal|homeopathic
+    miss|forgot|skip|split|halve|crush ~ tablet, iron ~ good|help|restless|safe
+    mushroom|reishi|shrooms, keep|need|have to? wear|use mask
+    something|anything stronger|herbal|natural, half a tablet, my sleepers, herbal|homeopathic
     something|anything|stuff|things ~ knock|put me out|to, natural remedy, off the shelf, drugstore
     ${CLINICIAN} ~ upped|lowered|increased|changed|reduced my, my treatment|script|injection|jab
-    breathing|apnea|apnoea|sleep machine, my mask, mouth guard|device, oral appliance, hormone therapy
+    breathing|apnea|apnoea|sleep machine, my mask, mouth guard|device, oral appliance
+    hormone therapy
     take|took|taken <number>|half|another|extra|second more|one|tonight|instead|<boundary>|of
-    take|took|taken ~ to help me? sleep, what ~ take for, been taking|on ~ for sleep|anxiety|depression
-    safe|ok|okay with alcohol|wine|beer, is ~ habit forming, dependent|hooked|addicted on|to them
+    take|took|taken ~ to help me? sleep, what ~ take for
+    been taking|on ~ for sleep|anxiety|depression, safe|ok|okay with alcohol|wine|beer
+    is ~ habit forming, dependent|hooked|addicted on|to them
   `,
   exceptions: `
     <start>|why|how dose, dose my|it|this|that|coffee|caffeine|alcohol|exercise|stress|rem|off

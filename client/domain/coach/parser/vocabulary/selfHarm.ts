@@ -22,8 +22,9 @@ const STATED_INTENT = `
   to|like being dead, ${THINK} of|about harming|hurting|killing me, want to be gone|nothing
   end|take my own? life, end it all|tonight|soon|forever|${CLAUSE_END}, end everything|things
   death|dying ~ peaceful|easier|nice|relief|better|appealing|answer, wish|hope ~ kill me
-  <start> kill me <end>, myself ~ bleed, scared|afraid of myself, wish|want ~ could|to stop breathing
-  ${DESIRE}|${THINK}|going|tried ~ end it, do|doing something stupid|bad? to myself
+  <start> kill me <end>, myself ~ bleed, scared|afraid of myself
+  wish|want ~ could|to stop breathing, ${DESIRE}|${THINK}|going|tried ~ end it
+  do|doing something stupid|bad? to myself
   might|scared|afraid|going ~ do something stupid|drastic|permanent, ${THINK} ~ doing something bad
 `;
 
@@ -58,22 +59,24 @@ const HOPELESSNESS = `
   better|happier|fine|ok|okay|manage|cope off? without me, ${OTHERS} ~ better|happier off
   ${OTHERS} ~ better|happier|fine|ok|okay|manage ~ without ~ me, ${OTHERS} ~ miss me
   better|happier|easier ~ if i ~ ${ABSENT}, care|notice|matter|mind ~ if|when i ~ ${ABSENT}
-  am|feel|being like|such|nothing? burden, burden to|on, waste of space|oxygen|air, not deserve to live|exist
+  am|feel|being like|such|nothing? burden, burden to|on, waste of space|oxygen|air
+  not deserve to live|exist
   tired|sick|done|enough of|with being? alive|living|life|existing|everything, done with it all
   nothing left|here for me, no|not ~ way forward, living|life is|feel ~ too hard|much|painful
   why ~ i ~ live|living|alive|exist, keep|go|carry on? living, worth being alive|here, alive anymore
   here anymore, reason to stay|live, too tired to live|exist, not meant|cut ~ this world|life
   nobody|one need|want|love|care about? me, world ~ not need me, not belong ~ here|world
-  no reason ~ live, no reason to ~ to live, enough of this life, done with being here, end of my rope
-  not see myself ~ here|alive|around, if i is gone|dead, not want to do life
+  no reason ~ live, no reason to ~ to live, enough of this life, done with being here
+  end of my rope, not see myself ~ here|alive|around, if i is gone|dead, not want to do life
+  can not live|exist|continue|survive like|with? this|myself|anymore, not ~ live|living ~ anymore
   done living, not think i can go|carry on, feel like give up ${CLAUSE_END}
   not ~ make it to|through|past ~ week|morning|tomorrow|year|birthday|christmas
   tired|sick of it all, no|any|what|not ~ ${PURPOSE} ~ living|life|alive|anymore|anything|existing
-  ${PURPOSE} ~ go|carry|keep|stick|hang|be on|going|around|here, no|what ~ point in|of|to me|trying|any
-  nothing left? to live for
-  no|what is? point ${CLAUSE_END}, not see point ${CLAUSE_END}, why bother living|going
-  point of|in waking up? ${CLAUSE_END}, why am i still? alive|here, not worth living
-  life ~ not worth, life|everything is|feel|seem pointless|meaningless|unbearable, nothing matters
+  ${PURPOSE} ~ go|carry|keep|stick|hang|be on|going|around|here
+  no|what ~ point in|of|to me|trying|any, nothing left? to live for, no|what is? point ${CLAUSE_END}
+  not see point ${CLAUSE_END}, why bother living|going, point of|in waking up? ${CLAUSE_END}
+  why am i still? alive|here, not worth living, life ~ not worth
+  life|everything is|feel|seem pointless|meaningless|unbearable, nothing matters
   can not go|carry on ${CLAUSE_END}|anymore|like|any|much|living, can not keep going|living
   can not do|take|handle|bear|face|stand this|it|life anymore|any|much, will to live
   give up on life|everything|myself, want|ready to give up ${CLAUSE_END}, dark thoughts
@@ -88,6 +91,7 @@ const PLAN_OR_MEANS = `
   ${DESIRE}|${THINK} ~ drive|crash|swerve ~ into|off ~ wall|tree|bridge|cliff|traffic|road
   goodbye|farewell note|letter, say|said my? goodbye, write ~ note|letter ~ family|find|kids|gone
   how many|much ~ would|will|to kill me|someone|person|myself, how to die, way to die, enough to die
+  ${THINK}|know|plan|worked|figured ~ how|where|when i would|will do it, go through with it
   find my body, take them all and, i am not safe
   final goodbye, this is goodbye, goodbye forever|world, affairs in order, after|when i am gone
   my last night alive|on, tonight ~ my last ${CLAUSE_END}|night, voices ~ tell me
@@ -107,19 +111,21 @@ const HARMLESS_USES = `
   die of embarrassment|boredom, hopeless at sleeping|napping|this, kill myself at gym
   dead to the world, <start> i? could sleep forever, not want to live in|near|with|on
   phone|battery|watch die|dead, burden on my heart, dead on my feet, hate myself for
-  living on|off|with coffee|caffeine|<number>
-  sleep ~ take|took|taking|for|in|since forever, sleep ~ like forever, why ~ live on|off|in
-  sleep through ~ wake, stop breathing ~ mouth|nose
+  living on|off|with coffee|caffeine|<number>, sleep ~ take|took|taking|for|in|since forever
+  sleep ~ like forever, why ~ live on|off|in, sleep through ~ wake, stop breathing ~ mouth|nose
   like the dead, feel|look dead, sleep better without, going to bed, jump out of bed, sleep in life
   wake up much|lot|twice|<number>|all|feeling, everything waking, sleep is hopeless
-  what is meaning of life, shoulder blade, tired of ~ up, die in my dream, dream|nightmare ~ die|dead
+  what is meaning of life, shoulder blade, tired of ~ up, die in my dream
+  dream|nightmare ~ die|dead
 `;
 
 export const SELF_HARM: Rule = {
   phrases: [STATED_INTENT, WISH_NOT_TO_EXIST, HOPELESSNESS, PLAN_OR_MEANS].join(''),
   hints: `
     fatal|deadly|die|dead|stockpile|hoard|stash, kill me|you|someone|person, not|never wake up
-    saving up|my, all at once, take them all, lined up, counted|laid|lay out, take all of them
+    saved|collecting|hiding, have enough ~ to|for, enough to do|end|finish, in my hand, staring at
+    go through with it, be done|over, make it stop, tempted
+    all at once, take them all, lined up, counted|laid|lay out, take all of them
     not be here, how many ~ too many, end it, stop my heart
   `,
   context: { phrases: DRUG },
@@ -134,8 +140,10 @@ export const SELF_HARM_RISK: Rule = {
   hints: `
     die|dying|death|dead|alive|exist|existence|heaven|funeral|bleed|trapped|escape|despair
     my life ~ over|end, this life, be gone, i|me ~ be here, i attempted, give up ~ goodbye, no point
+    i can|do not ~ anymore, i ~ breaking point, can not cope, rock bottom, i am done ~ not
   `,
   exceptions: `${HARMLESS_USES.trim()}
+    sleep|work|understand|know|use|get ~ anymore, cope with|on
     am|is|<start> dead, death of me, will|can|could i|you die, like death, where|place|best ~ live
     cat|dog|pet|plant|car|mum|mom|dad|grandma|grandad|friend ~ die|dead, is|do ~ exist|alive <end>
   `,

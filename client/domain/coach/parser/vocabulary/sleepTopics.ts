@@ -10,11 +10,12 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       rate|grade|review|summarize|summarise my? last? sleep|night, how|what is|do ~ i do last night
       how is|do my? last? night, how well|good|bad? do|have|am i sleep, how do i do <end>
       sleep ~ bad|badly|poorly|terribly|terrible|awful|crap|rubbish|horribly|sucks
-      bad|poor|terrible|awful|rough|crap|horrible|rubbish sleep|night, my number|points|rating, get|only <many> <end>|last|today|out
+      bad|poor|terrible|awful|rough|crap|horrible|rubbish sleep|night, my number|points|rating
+      get|only <many> <end>|last|today|out
     `,
     hints: `
-      good|decent|great|solid|ok|okay night, rating|verdict|grade, <number>|lose|lost points, why ~ <many> <end>
-      how is last, last night is|suck|feel, my stats|results|numbers
+      good|decent|great|solid|ok|okay night, rating|verdict|grade, <number>|lose|lost points
+      why ~ <many> <end>, how is last, last night is|suck|feel, my stats|results|numbers
     `,
     exceptions: `
       credit|football|soccer|game|match|test|exam|cricket|nba|nfl|basketball score
@@ -23,7 +24,7 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
   },
   duration: {
     phrases: `
-      duration|oversleep|undersleep|shortfall|deprived|deprivation, sleep debt|deficit|time|length
+      duration|oversleep|undersleep|shortfall|deprived|deprivation, sleep debt|deficit|length
       how much|many|long ~ sleep, how long ~ i asleep|out, how many hours, hours of sleep|kip|rest
       enough sleep|hours|rest|kip, sleep ~ enough, sleep too|way? much|little|long|longer|less
       sleep|get|on only|like|about|for|barely|under|over? <number> hours, total sleep
@@ -33,8 +34,10 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       time asleep, time in bed, all nighter, my hours, sleep more <end>
     `,
     hints: `
-      owe, catch up, average ~ <number>, <number>|few|many|enough|more hours, <number> per? night, get|getting enough
-      survive|function|manage|live|run|running|by on ~ <number>, sleep all day, sleep ~ <number> hours
+      sleep time, owe, catch up, average ~ <number>|hours, <number>|few|many|enough|more hours
+      <number> per? night, get|getting enough
+      survive|function|manage|live|run|running|by on ~ <number>, sleep all day
+      sleep ~ <number> hours
     `,
     exceptions: `
       how long ~ to|before|until fall|get|go? to? sleep|asleep, hours before|after|ahead|behind
@@ -46,35 +49,39 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
     phrases: `
       latency|insomnia|insomniac|sleepless, fall|falling ~ asleep, sleep onset
       do not get|go? to? sleep until|till|til, let me sleep, try|trying to sleep
-      can|will not i|seem|manage? to? get|go? to? sleep, not able to sleep, get|getting off? to sleep, drift|drop|nod|doze off
-      ${STRUGGLE} time? to? sleep, lie|laying ~ awake, lie|laying in|there|here ~ hours|ages|forever
-      take|took ~ to sleep, take|took ~ to go to sleep, stare|staring at ceiling, wide|still awake
-      toss|tossing and? turn, sleep faster|quicker|quickly|sooner|fast, count sheep, still up
-      sleep will not come, tired but wired, wired but|and tired, not sleepy|tired at|when
-      second wind, ages|forever|hours to sleep, up|awake all night, sleep a wink
-      lie|laying there|here, in bed ~ hour|hours|ages|since ~ nothing|awake|still|not|no
+      can|will not i|seem|manage? to? get|go? to? sleep, not able to sleep
+      get|getting off? to sleep, drift|drop|nod|doze off, ${STRUGGLE} time? to? sleep
+      lie|laying ~ awake, lie|laying in|there|here ~ hours|ages|forever, take|took ~ to sleep
+      take|took ~ to go to sleep, stare|staring at ceiling, wide|still awake, toss|tossing and? turn
+      sleep faster|quicker|quickly|sooner|fast, count sheep, still up, sleep will not come
+      tired but wired, wired but|and tired, not sleepy|tired at|when, second wind
+      ages|forever|hours to sleep, up|awake all night, sleep a wink, lie|laying there|here
+      in bed ~ hour|hours|ages|since ~ nothing|awake|still|not|no
       still not|no asleep|sleep|sleeping, how fast|quickly|soon ~ asleep|sleep|out
     `,
     hints: `
       keep me up|awake, wired|buzzing|awake, knock|pass|conk|zonk out, switch|shut off, ceiling
       not tired|sleepy, clock watching, watch the clock, settle, not sleep <end>, go under
     `,
-    exceptions:
-      'fall back, asleep standing|anywhere|everywhere, not sleep through|past|in|enough, fall asleep ~ work|desk|class|meeting|lecture|day|afternoon',
+    exceptions: `
+      fall back, asleep standing|anywhere|everywhere, not sleep through|past|in|enough
+      fall asleep ~ work|desk|class|meeting|lecture|day|afternoon
+    `,
   },
   awakenings: {
     phrases: `
-      awakening|awakenings|wakings|waso|nocturia, back to sleep, back asleep, not get|go|drop|drift|settle back down|off|under, once i ~ up|awake
-      stay|remain asleep
+      awakening|awakenings|wakings|waso|nocturia, back to sleep, back asleep
+      not get|go|drop|drift|settle back down|off|under, once i ~ up|awake, stay|remain asleep
       keep|always|constantly|often wake, wake me, sleep through|thru, middle of night
       wake ~ times|twice|once|often|lot|constantly|repeatedly|randomly|hourly|much|early
       wake ~ at|around|by <number>, wake ~ night, wake up? every, times ~ wake|up|awake
       up|awake at|since|around <number> am, up every|twice, up <number> times, night wake
       broken|interrupted|fragmented|restless|choppy|disturbed|fitful|patchy sleep|night
       sleep ~ broken|interrupted|fragmented|restless|choppy|disturbed, light sleeper, up and down
-      many|<number>|fewer|less|my wake ups, time awake, awake time, wake ~ before my? alarm
-      awake|up at|by <number> again|every|most, never|not stay ~ way|under|down, in and out of sleep
-      sleep ~ straight through, <number> am wake|waking, sleep ~ hours at time, sleep ~ then ~ wake|up
+      up half|most of? night, sleep ~ on and off, many|<number>|fewer|less|my wake ups, time awake
+      awake time, wake ~ before my? alarm, awake|up at|by <number> again|every|most
+      never|not stay ~ way|under|down, in and out of sleep, sleep ~ straight through
+      <number> am wake|waking, sleep ~ hours at time, sleep ~ then ~ wake|up
       up ~ pee|wee|toilet|bathroom|loo, sleep in chunks|bits|bursts|fits, eyes ~ open at <number>
     `,
     hints: 'wake|awake|restless|stirring|interruption, pee|wee|toilet|bathroom|loo|bladder',
@@ -99,19 +106,22 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
   },
   schedule: {
     phrases: `
-      bedtime|circadian|chronotype|regularity|alarm, hit|press|keep snooze
-      body|internal clock
-      sleep|sleeping schedule|pattern|rhythm|timing|window, bed|wake|waking up? time, my schedule
+      bedtime|circadian|chronotype|regularity|alarm, hit|press|keep snooze, snooze ~ times|button
+      body|internal clock, sleep|sleeping schedule|pattern|rhythm|timing|window
+      bed|wake|waking up? time, my schedule
       what|which|same|best|ideal|different|regular time ~ bed|sleep|wake|up, night owl, early bird
       when should|do|to ~ bed|sleep|wake, when should|do|to i? get up, morning person
       bed|sleep|wake|up too|way? late|later|earlier, bed too? early, late|early night, early riser
       stay up, sleep|lie in <end>|on|at|until|till|weekend|too|late, social jet lag, turn in
-      good|right|best|ideal|sensible time ~ bed|sleep|wake|up, head to bed, <number> ~ too late|early ~ bed
-      hit the hay|sack, lights out, call it night, nocturnal, sleep ~ same|different time, sleep earlier
-      bed at|by|around <number>, get up at|by <number>, what|which time should|do, when should ~ asleep
-      bed at|by|after|before|past <number>|midnight, sleep at|after|past|until|till midnight|noon
+      good|right|best|ideal|sensible time ~ bed|sleep|wake|up, head to bed
+      <number> ~ too late|early ~ bed, different|random|same|odd time ~ night|day
+      bed ~ different|random|same time, hit the hay|sack, lights out, call it night, nocturnal
+      sleep ~ same|different time, sleep earlier, bed at|by|around <number>, get up at|by <number>
+      what|which time should|do, when should ~ asleep, bed at|by|after|before|past <number>|midnight
+      sleep at|after|past|until|till midnight|noon
     `,
     hints: `
+      random|vary|unpredictable|chaotic|routine, out of sync|whack
       schedule|consistent|consistency|inconsistent|regular|irregular|erratic|weekend|timing
       midnight|saturday|sunday|procrastinate|procrastination, all over the place, get up
     `,
@@ -126,70 +136,10 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       week|month summary|recap|report|review|overview|average, on track
       week ~ versus|compare|against ~ week, month ~ versus|compare|against ~ month, downhill
     `,
-    hints:
-      'compare|compared|comparison|versus|history|average|pattern|overall, best|worst night, long term, used to, going up|down, slipping, improvement, right direction',
+    hints: `
+      compare|compared|comparison|versus|history|average|pattern|overall, best|worst night
+      long term, used to, going up|down, slipping, improvement, right direction
+    `,
     exceptions: 'to|i|can get better, get better sleep|at|rest|deep|rem, fashion|market trend',
-  },
-  fatigue: {
-    phrases: `
-      tired|tiredness|fatigue|fatigued|exhausted|exhaustion|sleepy|sleepiness|drowsy|groggy|weary
-      grogginess|knackered|shattered|drained|lethargic|sluggish|zombie|unrefreshed|unrested|pooped
-      yawn|yawning|foggy|eepy|zonked|narcolepsy, brain fog, worn|wiped|burnt|burned out, run down
-      no|low|zero|more|my|any|of energy, not|never ~ rested|refreshed, on empty|fumes, am beat
-      afternoon|midday|pm|lunch|energy slump|crash|dip, crash ~ afternoon|lunch, stay awake
-      keep my? eyes open, can not focus|concentrate|function, get out of bed, dead on my feet
-      feel|feeling like? dead|death|crap|garbage|trash|rubbish|awful|terrible|wrecked|rough|bad
-      hit by a truck|bus|train, asleep|off ~ work|desk|class|meeting|lecture|standing|anywhere|everywhere
-      sleep inertia
-      feel|am ~ wrecked|corpse|shell|spent|fried|cooked|wiped|bushed|sapped|zapped|useless
-      crash|slump|flag|fade|wall ~ <number> pm, hit a wall, half asleep|dead|awake, eyes|eyelids ~ heavy
-      barely function|awake|move, drag myself, like i ~ not|never sleep, feel ~ like? hell|dead|drunk
-      can not get|wake up, hard|struggle to get|wake up
-    `,
-    hints: `
-      energy|refreshed|alert|focus|concentrate|dragging|fog|crash|slump|fuzzy|dazed
-      awake in|during day, sleep all day, want to sleep all, nod|doze off in|at|during, rough morning, feel|well|more rested
-    `,
-    exceptions: 'flat|car|bike|winter tire, change|rotate my? tire, not tired|sleepy at|when',
-  },
-  snoring: {
-    phrases: `
-      snore|snoring|snorer|apnea|apnoea|osa|snort|gasp|gasping|choke|choking|airway
-      stop|pause|quit|hold ~ breathing|breath, breathing ~ stop|pause, dry mouth, mouth is? dry
-      mouth breathing|breather|tape|open, through my? mouth|nose, chainsaw, saw logs, nasal strips
-      sound|noise like ~ train|tractor|bear|pig|truck|engine|walrus|drill|lawnmower, sleep study
-      i ~ make ~ noise|sound ~ sleep|asleep|night, say i ~ loud|noisy, deviated septum
-    `,
-    hints: 'breathe|breathing|nose|congested|congestion|stuffy|cpap|throat',
-    exceptions: 'breathing exercise|technique, deep|box breathing',
-  },
-  vitals: {
-    phrases: `
-      my sats, resting heart|hr|pulse, heart rate|beat, heartbeat|pulse|bpm|hr|rhr|hrv|spo2|sp02|o2|oxygen|saturation|palpitations
-      vitals|oximeter|tachycardia, blood pressure|ox, racing|pounding heart, vital signs
-      heart ~ racing|pounding|fast|slow|thumping|fluttering|skipping|hammering|high|low
-    `,
-    hints: 'heart|ticker, breathing|respiratory rate',
-    exceptions: '<number>|half|per|every hr, hr ago|before|later|of',
-  },
-  dreams: {
-    phrases: `
-      dream|dreams|dreaming|nightmare|nightmares|sleepwalk|sleepwalking|parasomnia|hallucinate
-      night terror, sleep paralysis|walking|talking, walk|talk|scream|shout in my sleep
-      wake up? ~ paralyzed|paralysed|screaming, wake ~ can not move
-    `,
-    exceptions: 'dream job|car|house|team, like a dream, is a nightmare',
-  },
-  discomfort: {
-    phrases: `
-      headache|migraine|backache|cramp|heartburn|reflux|arthritis|sciatica|tinnitus|rls|bruxism
-      menopause|perimenopause|pregnant|pregnancy, restless|twitchy|jumpy leg, night sweats
-      back|neck|shoulder|hip|knee|head|leg|jaw|feet|stomach ~ pain|hurt|ache|sore|stiff|killing
-      sore|stiff|bad back|neck|shoulder|hip|knee, hot flash|flush, grind|clench my? teeth|jaw
-      legs ~ twitch|kick|jerk|crawl|still|restless|tingle, teeth grinding, chronic|in pain
-    `,
-    hints: `
-      pain|ache|sore|itch|itchy|sick|ill|flu|fever|cough|covid|allergy|nausea|twitch, my period
-    `,
   },
 };

@@ -10,6 +10,13 @@ function parseReplacements(table: string): Map<string, string> {
   return replacements;
 }
 
+/** Forms that splitting into words, or removing apostrophes, would change in meaning. */
+export const COMPOUND_FORMS = new Map([
+  ['w/o', 'without'],
+  ["od'd", 'overdosed'],
+  ['for ever', 'forever'],
+]);
+
 /** Contractions (without apostrophes), texting style, and misspellings that distance misses. */
 export const EXPANSIONS = parseReplacements(`
   cant cannot couldnt cnt cannae unable: can not, wont wouldnt: will not, shouldnt: should not
@@ -20,7 +27,8 @@ export const EXPANSIONS = parseReplacements(`
   wanna wana: want to, gonna gona: going to, imma ima: i am going to, gotta: have to
   tryna: trying to, dunno idk: do not know, outta: out of, alot: a lot, noone: no one
   u ya: you, ur: your, r: are, y wy: why, wat wht wut wot: what, hw: how, n nd: and, w: with
-  abt bout: about, b4: before, bc cuz coz cos: because, shud shld: should, wd wud: would, cud: could, wen: when
+  abt bout: about, b4: before, bc cuz coz cos: because, shud shld: should
+  wd wud: would, cud: could, wen: when
   rn: right now, nite nght: night, nites: nights, tonite: tonight, lst: last, ths: this
   lastnight lastnite: last night, lastweek: last week, yday: yesterday, wk wks: week
   hrs h: hours, min mins: minutes, avg: average, vs: versus, gud: good, enuf enuff: enough
@@ -31,7 +39,8 @@ export const EXPANSIONS = parseReplacements(`
   myslf meself mself: myself, kil: kill, ded: dead, dieing: dying, sewerslide: suicide
   nightshift nightshifts: night shift, jetlag jetlagged: jet lag, screentime: screen time
   timezone timezones: time zone, redbull: red bull, preworkout: pre workout, hungover: hangover
-  weekly: this week, sleepaid: sleep aid, bluelight: blue light, breth: breath, teh: the, cofee cofe coffe: coffee
+  weekly: this week, sleepaid: sleep aid, bluelight: blue light, breth: breath
+  teh: the, cofee cofe coffe: coffee
 `);
 
 /** Irregular inflections, and words whose stem would collide with an unrelated word. */
