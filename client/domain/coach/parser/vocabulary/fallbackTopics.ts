@@ -34,8 +34,10 @@ export const FALLBACK_TOPIC_RULES = new Map<Topic, Rule>([
   [
     'schedule',
     {
-      hints:
-        'need|have|should to? be in bed, bed|sleep ~ <number>|early|late|time, late|early|time ~ bed|sleep',
+      hints: `
+        need|have|should to? be in bed, bed|sleep ~ <number>|early|late|time
+        late|early|time ~ bed|sleep
+      `,
     },
   ],
   ['score', { hints: '<start> is <many> good|bad|ok|okay|decent|low|high|normal, get <many>' }],
