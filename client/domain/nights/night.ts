@@ -37,6 +37,15 @@ export const nightSchema = z.object({
   /** Sleep time as a fraction of time in bed. */
   efficiency: z.number().min(0).max(1),
   createdAt: timestampSchema,
+  /** The device, app or vendor that measured the night. */
+  sourceName: z.string().min(1).optional(),
+  /** Stage runs from `bedAt`, each a letter and its minutes: `W10L60D80R25`. */
+  hypnogram: z
+    .string()
+    .regex(/^([WSLDR]\d{1,3})+$/)
+    .optional(),
+  /** True once the user has changed a measured night. */
+  edited: z.boolean().optional(),
 });
 
 export type Night = z.infer<typeof nightSchema>;
