@@ -1,5 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { computeMeasuredNight } from './measuredNight';
 import {
   skipNight,
@@ -11,7 +9,7 @@ import {
 import { compareDates, getRejectionReason, haveOverlap, isBetterNight } from './nightRanking';
 import { toRecordedTimestamp } from './recordedInstant';
 import { groupSessions, ROUNDING_SLACK_MIN } from './sessionGroups';
-import { getDurationMs, type SleepSession } from './sleepSession';
+import { getDurationMinutes, type SleepSession } from './sleepSession';
 import { scaleProgress, visitInSteps, type Steps } from './steps';
 import { findTimeInBedError } from '../nights/sleepPeriod';
 import { getRecordedDate } from '../time/timestamp';
@@ -58,7 +56,7 @@ function haveSameDate(first: NightData, second: NightData): boolean {
 
 /** A short session is not an error here, because it may be one part of a night. */
 function findSessionError(session: SleepSession): SkipReason | null {
-  const durationMin = getDurationMs(session) / millisecondsInMinute;
+  const durationMin = getDurationMinutes(session);
   if (Number.isNaN(durationMin) || durationMin < 0) return 'invalidRecord';
   if (session.isNap) return 'nap';
   if (findTimeInBedError(durationMin) === 'timeInBedTooLong') return 'timeInBedTooLong';

@@ -1,11 +1,9 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { roundHalfUp } from '../math';
 import { encodeHypnogram } from './hypnogram';
 import type { NightData, SkipReason } from './nightBatch';
 import { toRecordedTimestamp } from './recordedInstant';
 import type { SessionGroup } from './sessionGroups';
-import type { SleepSession, StageInterval } from './sleepSession';
+import { getDurationMinutes, type SleepSession, type StageInterval } from './sleepSession';
 import { addTotals, computeStageMinutes, sumTimeline } from './stageMinutes';
 import { buildTimeline } from './timeline';
 import { combineVitals } from './vitals';
@@ -19,7 +17,7 @@ type MeasuredNightResult = { night: NightData } | { error: SkipReason };
 
 export function computeMeasuredNight({ sessions, end }: SessionGroup): MeasuredNightResult {
   const { start, sourceName } = sessions[0];
-  const timeInBedMin = roundHalfUp((end.epochMs - start.epochMs) / millisecondsInMinute);
+  const timeInBedMin = roundHalfUp(getDurationMinutes({ start, end }));
   const timeInBedError = findTimeInBedError(timeInBedMin);
   if (timeInBedError) return { error: timeInBedError };
 

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { RecordedInstant } from './recordedInstant';
 
 /** `asleep` is sleep of an unknown stage. */
@@ -47,6 +49,9 @@ export interface SleepSession {
   spo2Min?: number;
 }
 
-export function getDurationMs(session: SleepSession): number {
-  return session.end.epochMs - session.start.epochMs;
+export type SessionPeriod = Pick<SleepSession, 'start' | 'end'>;
+
+/** Not rounded. */
+export function getDurationMinutes({ start, end }: SessionPeriod): number {
+  return (end.epochMs - start.epochMs) / millisecondsInMinute;
 }

@@ -1,5 +1,5 @@
 import { roundHalfUp } from '../math';
-import { getDurationMs, type SleepSession } from './sleepSession';
+import { getDurationMinutes, type SleepSession } from './sleepSession';
 import type { Night } from '../nights/night';
 
 type VitalName = 'hrAvg' | 'spo2Avg' | 'spo2Min';
@@ -46,8 +46,8 @@ function computeWeightedMean(sessions: SleepSession[], name: VitalName): number 
   for (const session of sessions) {
     const value = getVital(session, name);
     if (value === undefined) continue;
-    weightedSum += value * getDurationMs(session);
-    totalWeight += getDurationMs(session);
+    weightedSum += value * getDurationMinutes(session);
+    totalWeight += getDurationMinutes(session);
   }
   return totalWeight > 0 ? roundHalfUp(weightedSum / totalWeight) : null;
 }

@@ -38,7 +38,7 @@ export const nightSchema = z.object({
   efficiency: z.number().min(0).max(1),
   createdAt: timestampSchema,
   /** The device, app or vendor that measured the night. */
-  sourceName: z.string().min(1).optional(),
+  sourceName: z.string().optional(),
   /** Stage runs from `bedAt`, each a letter and its minutes: `W10L60D80R25`. */
   hypnogram: z
     .string()

@@ -1,6 +1,6 @@
 import type { CsvHeader } from './csvHeader';
 import { parseCsv } from './csvParser';
-import { CsvRow } from './csvRow';
+import { CsvRow, type CsvFormat } from './csvRow';
 import { inferDateOrder, type DateOrder } from './dateTimeText';
 import { InvalidValueError } from './importError';
 import { readImportRecord, type FormatResult, type ImportRecord } from './importRecord';
@@ -18,20 +18,32 @@ export function* readCsvFile(
   const reading = visitInSteps(rows, (cells, index) => {
     if (index <= header.rowIndex || isBlank(cells) || isRepeatedHeader(cells, header)) return;
     const origin = { fileName, sourceName: header.format.sourceName, position: `Row ${index + 1}` };
-    records.push(readImportRecord(() => readRow(cells, header, dateOrder), origin));
+    const record = readImportRecord(() => {
+      checkCellCount(rows, index, header);
+      return readRow(new CsvRow(cells, header.columnIndexes, dateOrder), header.format);
+    }, origin);
+    records.push(record);
   });
   yield* scaleProgress(reading, 0.35, 1);
   return records;
 }
 
-function readRow(cells: string[], header: CsvHeader, dateOrder?: DateOrder): FormatResult {
+/** A row with extra cells has shifted values, and a row that is cut off may end in half a number. */
+function checkCellCount(rows: string[][], index: number, header: CsvHeader): void {
+  const cells = rows[index] ?? [];
   if (!isBlank(cells.slice(header.cells.length))) {
     throw new InvalidValueError('it has more cells than the header.');
   }
-  const { columns } = header.format;
-  const row = new CsvRow(cells, header.columnIndexes, dateOrder);
-  const hasTimes = (row.readText(columns.start) ?? row.readText(columns.end)) !== undefined;
-  return hasTimes ? header.format.readRow(row) : { skipReason: 'noSleepTime' };
+  const lacksLineEnd = index === rows.length - 1;
+  const previousCellCount = index - 1 > header.rowIndex ? (rows[index - 1]?.length ?? 0) : 0;
+  if (lacksLineEnd && cells.length < previousCellCount) {
+    throw new InvalidValueError('it is cut off.');
+  }
+}
+
+function readRow(row: CsvRow, format: CsvFormat): FormatResult {
+  const timeText = row.readText(format.columns.start) ?? row.readText(format.columns.end);
+  return timeText === undefined ? { skipReason: 'noSleepTime' } : format.readRow(row);
 }
 
 /** The order of day and month, when at least one date proves it and none contradicts it. */

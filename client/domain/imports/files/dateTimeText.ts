@@ -21,6 +21,7 @@ const YEAR_LAST_PATTERN = /^(\d\d?)[-/.](\d\d?)[-/.]\d{4}/;
 const UTC_OFFSET_PATTERN = /^(?:UTC|GMT)?(?:Z|([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 const MONTHS_PER_YEAR = 12;
 const MIN_YEAR = 1970;
+const MAX_YEAR = 2999;
 
 /** The order that `text` proves, by having a number that is too large for a month. */
 export function inferDateOrder(text: string): DateOrder | undefined {
@@ -45,7 +46,7 @@ export function parseDateTime(text: string, options: DateTimeOptions = {}): Reco
 
   const [year, month, day] = orderDateParts(text, match.slice(1, 4), options.dateOrder);
   const hour = toHourOfDay(Number(match[4]), match[7]);
-  if (year < MIN_YEAR || hour > 23 || !isExists(year, month - 1, day)) {
+  if (year < MIN_YEAR || year > MAX_YEAR || hour > 23 || !isExists(year, month - 1, day)) {
     throw createInvalidDateError(text);
   }
 

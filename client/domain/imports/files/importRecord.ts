@@ -6,6 +6,14 @@ import type { SleepSession } from '../sleepSession';
 export type FormatResult =
   { session: Omit<SleepSession, 'sourceName'> } | { night: NightData } | { skipReason: SkipReason };
 
+/** A file that holds an array of records. */
+export interface JsonFormat {
+  sourceName: string;
+  /** Any one of these keys near the start of a file identifies the format. */
+  signatureKeys: string[];
+  readElement: (element: unknown) => FormatResult;
+}
+
 export type ImportRecord =
   { session: SleepSession } | { night: NightData } | { skippedRecord: SkippedRecord };
 

@@ -1,6 +1,5 @@
 import { ImportError } from './importError';
-import { readImportRecord, type ImportRecord } from './importRecord';
-import type { JsonFormat } from './jsonFormat';
+import { readImportRecord, type ImportRecord, type JsonFormat } from './importRecord';
 import { fitbitFormat } from '../formats/fitbit';
 import { garminFormat } from '../formats/garmin';
 import { visitInSteps, type Steps } from '../steps';
@@ -12,7 +11,9 @@ const SEARCHED_LENGTH = 16_384;
 export function findJsonFormat(text: string): JsonFormat | undefined {
   const head = text.slice(0, SEARCHED_LENGTH).trimStart();
   if (!head.startsWith('[')) return undefined;
-  return FORMATS.find((format) => format.signatureKeys.some((key) => head.includes(`"${key}"`)));
+  return FORMATS.find((format) =>
+    format.signatureKeys.some((key) => new RegExp(`"${key}"\\s*:`).test(head)),
+  );
 }
 
 export function* readJsonFile(

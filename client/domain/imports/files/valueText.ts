@@ -23,7 +23,7 @@ export function parseBoolean(text: string): boolean {
 
 /** Reads a non-negative number with a decimal point or a decimal comma. */
 export function parseDecimal(text: string): number {
-  if (!/^\d{1,9}([.,]\d+)?$/.test(text)) {
+  if (!/^\d{1,9}([.,]\d+)?(E[+-]?0?\d)?$/i.test(text)) {
     throw new InvalidValueError(`${quoteValue(text)} is not a plain number of 0 or more.`);
   }
   return Number(text.replace(',', '.'));
@@ -36,5 +36,10 @@ export function parseLargeDecimal(text: string): number {
       `the number ${quoteValue(text)} is ambiguous, because its separator can mark thousands or decimals.`,
     );
   }
-  return parseDecimal(text);
+  return parseDecimal(removeDigitGrouping(text));
+}
+
+/** Handles the forms that have one reading: 22 070, 22'070, 22,070.3 and 22.070,3. */
+function removeDigitGrouping(text: string): string {
+  return text.replace(/^(\d{1,3})(?:[\s'’](?=\d{3}\b)|,(?=\d{3}\.)|\.(?=\d{3},))/, '$1');
 }

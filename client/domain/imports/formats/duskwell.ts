@@ -5,7 +5,7 @@ import { findTimeInBedError } from '../../nights/sleepPeriod';
 import { getElapsedMinutes, getRecordedDate } from '../../time/timestamp';
 import type { CsvFormat, CsvRow } from '../files/csvRow';
 import type { FormatResult } from '../files/importRecord';
-import { parseFields } from '../files/jsonFormat';
+import { parseFields } from '../files/parseFields';
 import { nightDataSchema } from '../nightBatch';
 import { toRecordedTimestamp } from '../recordedInstant';
 import { ROUNDING_SLACK_MIN } from '../sessionGroups';

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { toSleepTotals } from './reportedTotals';
 import { parseDateTime } from '../files/dateTimeText';
 import { InvalidValueError } from '../files/importError';
-import type { FormatResult } from '../files/importRecord';
-import { parseFields, type JsonFormat } from '../files/jsonFormat';
+import type { FormatResult, JsonFormat } from '../files/importRecord';
+import { parseFields } from '../files/parseFields';
 import type { SleepStage, StageInterval } from '../sleepSession';
 
 /** `stages` logs use the first four levels, and `classic` logs the next three. */
@@ -48,14 +48,14 @@ interface LevelEntry {
 function readElement(element: unknown): FormatResult {
   const log = parseFields(logSchema, element);
   const summary = log.levels?.summary;
+  const period = { start: parseDateTime(log.startTime), end: parseDateTime(log.endTime) };
   return {
     session: {
-      start: parseDateTime(log.startTime),
-      end: parseDateTime(log.endTime),
+      ...period,
       isNap: log.mainSleep === false,
       intervals: readIntervals(log.levels?.data ?? []),
       // Unlike the intervals, the summary subtracts the brief wakes of `levels.shortData`.
-      totals: toSleepTotals({
+      totals: toSleepTotals(period, {
         lightMin: summary?.light?.minutes,
         deepMin: summary?.deep?.minutes,
         remMin: summary?.rem?.minutes,

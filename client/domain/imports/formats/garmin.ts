@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { toSleepTotals } from './reportedTotals';
 import { parseDateTime } from '../files/dateTimeText';
-import type { FormatResult } from '../files/importRecord';
-import { parseFields, type JsonFormat } from '../files/jsonFormat';
+import type { FormatResult, JsonFormat } from '../files/importRecord';
+import { parseFields } from '../files/parseFields';
 import type { RecordedInstant } from '../recordedInstant';
 
 const measurementSchema = z.number().min(0).nullish();
@@ -16,6 +16,7 @@ const recordSchema = z.object({
   lightSleepSeconds: measurementSchema,
   deepSleepSeconds: measurementSchema,
   remSleepSeconds: measurementSchema,
+  awakeSleepSeconds: measurementSchema,
   awakeCount: measurementSchema,
   spo2SleepSummary: z
     .object({
@@ -37,15 +38,20 @@ function readElement(element: unknown): FormatResult {
     return { skipReason: 'noSleepTime' };
   }
 
+  const period = {
+    start: parseGmtTimestamp(record.sleepStartTimestampGMT),
+    end: parseGmtTimestamp(record.sleepEndTimestampGMT),
+  };
   return {
     session: {
-      start: parseGmtTimestamp(record.sleepStartTimestampGMT),
-      end: parseGmtTimestamp(record.sleepEndTimestampGMT),
-      totals: toSleepTotals({
+      ...period,
+      totals: toSleepTotals(period, {
         lightMin: toMinutes(record.lightSleepSeconds),
         deepMin: toMinutes(record.deepSleepSeconds),
-        // Older watches do not measure REM, and write 0 or omit it.
-        remMin: toMinutes(record.remSleepSeconds) || undefined,
+        // Older watches omit REM or write 0.
+        remMin: toMinutes(record.remSleepSeconds) ?? 0,
+        awakeMin: toMinutes(record.awakeSleepSeconds),
+        isRemOptional: true,
       }),
       awakenings: record.awakeCount ?? undefined,
       hrAvg: record.spo2SleepSummary?.averageHR ?? undefined,

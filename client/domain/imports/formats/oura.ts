@@ -10,6 +10,7 @@ const COLUMNS = {
   deep: ['Deep Sleep Duration'],
   rem: ['REM Sleep Duration'],
   sleep: ['Total Sleep Duration'],
+  awake: ['Awake Time'],
   latency: ['Sleep Latency', 'latency'],
   heartRate: ['Average Resting Heart Rate', 'average_heart_rate'],
   type: ['type'],
@@ -20,16 +21,17 @@ const NAP_TYPES = ['late_nap', 'rest'];
 function readRow(row: CsvRow): FormatResult {
   const type = row.readText(COLUMNS.type)?.toLowerCase() ?? '';
   if (type === 'deleted') return { skipReason: 'unconfirmed' };
+  const period = { start: row.readInstant(COLUMNS.start), end: row.readInstant(COLUMNS.end) };
   return {
     session: {
-      start: row.readInstant(COLUMNS.start),
-      end: row.readInstant(COLUMNS.end),
+      ...period,
       isNap: NAP_TYPES.includes(type),
-      totals: toSleepTotals({
+      totals: toSleepTotals(period, {
         lightMin: row.readSecondsAsMinutes(COLUMNS.light),
         deepMin: row.readSecondsAsMinutes(COLUMNS.deep),
         remMin: row.readSecondsAsMinutes(COLUMNS.rem),
         sleepMin: row.readSecondsAsMinutes(COLUMNS.sleep),
+        awakeMin: row.readSecondsAsMinutes(COLUMNS.awake),
       }),
       latencyMin: row.readSecondsAsMinutes(COLUMNS.latency),
       hrAvg: row.readNumber(COLUMNS.heartRate),

@@ -1,23 +1,30 @@
-import type { SleepTotals } from '../sleepSession';
+import { InvalidValueError } from '../files/importError';
+import { getDurationMinutes, type SessionPeriod, type SleepTotals } from '../sleepSession';
 
+/** A blank value is undefined, which differs from 0. */
 interface ReportedMinutes {
   lightMin?: number;
   deepMin?: number;
   remMin?: number;
-  /** The vendor's own total, which is used only when the stages are incomplete. */
+  /** This and `awakeMin` are used only when a stage is blank. */
   sleepMin?: number;
+  awakeMin?: number;
+  /** True for a vendor with devices that do not measure REM and write 0 for it. */
+  isRemOptional?: boolean;
 }
 
-/** Stages count as measured when all three are present and deep or REM is above 0. */
-export function toSleepTotals({
-  lightMin,
-  deepMin,
-  remMin,
-  sleepMin,
-}: ReportedMinutes): SleepTotals {
+export function toSleepTotals(period: SessionPeriod, reported: ReportedMinutes): SleepTotals {
+  const { lightMin, deepMin, remMin, sleepMin, awakeMin, isRemOptional } = reported;
   const stageSumMin = (lightMin ?? 0) + (deepMin ?? 0) + (remMin ?? 0);
-  const hasStages =
-    lightMin !== undefined && deepMin !== undefined && remMin !== undefined && deepMin + remMin > 0;
-  if (hasStages) return { sleepMin: stageSumMin, deepMin, remMin };
-  return { sleepMin: sleepMin ?? stageSumMin };
+  if (stageSumMin === 0) return { sleepMin: sleepMin ?? 0 };
+
+  if (lightMin !== undefined && deepMin !== undefined && remMin !== undefined) {
+    const hasStages = remMin > 0 || (deepMin > 0 && !isRemOptional);
+    return hasStages ? { sleepMin: stageSumMin, deepMin, remMin } : { sleepMin: stageSumMin };
+  }
+
+  // With a blank stage, the sum of the others would understate the sleep time.
+  if (sleepMin !== undefined) return { sleepMin };
+  if (awakeMin !== undefined) return { sleepMin: getDurationMinutes(period) - awakeMin };
+  throw new InvalidValueError('the length of a sleep stage is missing.');
 }

@@ -1,7 +1,6 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import type { CsvFormat, CsvRow } from '../files/csvRow';
 import type { FormatResult } from '../files/importRecord';
+import { getDurationMinutes } from '../sleepSession';
 
 /** "Heart rate" is left out, because the app takes it after the user wakes. */
 const COLUMNS = {
@@ -17,7 +16,7 @@ const ESTIMATED_LATENCY_MIN = 15;
 function readRow(row: CsvRow): FormatResult {
   const start = row.readInstant(COLUMNS.start);
   const end = row.readInstant(COLUMNS.end);
-  const timeInBedMin = (end.epochMs - start.epochMs) / millisecondsInMinute;
+  const timeInBedMin = getDurationMinutes({ start, end });
   const sleepMin = row.readSecondsAsMinutes(COLUMNS.sleep);
   const sleep =
     sleepMin === undefined

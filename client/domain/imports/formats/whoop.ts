@@ -20,12 +20,15 @@ const COLUMNS = {
 
 function readRow(row: CsvRow): FormatResult {
   const utcOffsetMin = row.readValue(COLUMNS.utcOffset, parseUtcOffset);
+  const period = {
+    start: row.readInstant(COLUMNS.start, utcOffsetMin),
+    end: row.readInstant(COLUMNS.end, utcOffsetMin),
+  };
   return {
     session: {
-      start: row.readInstant(COLUMNS.start, utcOffsetMin),
-      end: row.readInstant(COLUMNS.end, utcOffsetMin),
+      ...period,
       isNap: row.readBoolean(COLUMNS.nap),
-      totals: toSleepTotals({
+      totals: toSleepTotals(period, {
         lightMin: row.readNumber(COLUMNS.light),
         deepMin: row.readNumber(COLUMNS.deep),
         remMin: row.readNumber(COLUMNS.rem),

@@ -9,6 +9,7 @@ const COLUMNS = {
   light: ['light (s)', 'leicht (s)', 'léger (s)'],
   deep: ['deep (s)', 'tief (s)', 'profond (s)'],
   rem: ['rem (s)'],
+  awake: ['awake (s)', 'wach (s)', 'éveillé (s)'],
   awakenings: ['wake up', 'Aufwachen', 'Réveils'],
   latency: ['Duration to sleep (s)', 'Dauer des Schlafs (s)', "Durée d'endormissement (s)"],
   snoring: ['Snoring (s)', 'Schnarchen (s)'],
@@ -20,19 +21,21 @@ const COLUMNS = {
   ],
 };
 
-/** A device that does not measure REM or snoring writes 0 for it. */
 function readRow(row: CsvRow): FormatResult {
+  const period = { start: row.readInstant(COLUMNS.start), end: row.readInstant(COLUMNS.end) };
   return {
     session: {
-      start: row.readInstant(COLUMNS.start),
-      end: row.readInstant(COLUMNS.end),
-      totals: toSleepTotals({
+      ...period,
+      totals: toSleepTotals(period, {
         lightMin: row.readSecondsAsMinutes(COLUMNS.light),
         deepMin: row.readSecondsAsMinutes(COLUMNS.deep),
-        remMin: row.readSecondsAsMinutes(COLUMNS.rem) || undefined,
+        remMin: row.readSecondsAsMinutes(COLUMNS.rem),
+        awakeMin: row.readSecondsAsMinutes(COLUMNS.awake),
+        isRemOptional: true,
       }),
       latencyMin: row.readSecondsAsMinutes(COLUMNS.latency),
       awakenings: row.readNumber(COLUMNS.awakenings),
+      // A device without a microphone writes 0, so 0 does not mean "no snoring".
       snoring: row.readSecondsAsMinutes(COLUMNS.snoring) ? true : undefined,
       hrAvg: row.readNumber(COLUMNS.heartRate),
     },

@@ -1,15 +1,6 @@
 import type { z } from 'zod';
 
 import { InvalidValueError } from './importError';
-import type { FormatResult } from './importRecord';
-
-/** A file that holds an array of records. */
-export interface JsonFormat {
-  sourceName: string;
-  /** Any one of these keys near the start of a file identifies the format. */
-  signatureKeys: string[];
-  readElement: (element: unknown) => FormatResult;
-}
 
 /** Validates `value`, and names the first rejected field in an `InvalidValueError`. */
 export function parseFields<Fields>(schema: z.ZodType<Fields>, value: unknown): Fields {

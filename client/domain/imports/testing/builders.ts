@@ -1,0 +1,57 @@
+import { parseDateTime } from '../files/dateTimeText';
+import { readImportFiles, type ImportFile } from '../files/readImportFiles';
+import type { NightBatch, SkipReason } from '../nightBatch';
+import type { RecordedInstant } from '../recordedInstant';
+import type { SleepSession, SleepStage, StageInterval } from '../sleepSession';
+import type { Steps } from '../steps';
+
+export const STEP_OPTIONS = { yieldToUi: (): Promise<void> => Promise.resolve() };
+
+export function completeSteps<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** `time` is a date and time, or a clock time in the night that ends on 2026-06-09. */
+export function buildInstant(time: string): RecordedInstant {
+  if (time.length > 5) return parseDateTime(time);
+  return parseDateTime(`${time >= '18:00' ? '2026-06-08' : '2026-06-09'} ${time}`);
+}
+
+export function buildInterval(stage: SleepStage, start: string, end: string): StageInterval {
+  return { stage, startMs: buildInstant(start).epochMs, endMs: buildInstant(end).epochMs };
+}
+
+/** Without `overrides`, this is an in-bed sample. */
+export function buildSession(
+  start: string,
+  end: string,
+  overrides: Partial<SleepSession> = {},
+): SleepSession {
+  return { sourceName: 'Watch', start: buildInstant(start), end: buildInstant(end), ...overrides };
+}
+
+/** A loose stage sample. */
+export function buildSample(
+  stage: SleepStage,
+  start: string,
+  end: string,
+  overrides: Partial<SleepSession> = {},
+): SleepSession {
+  return buildSession(start, end, { intervals: [buildInterval(stage, start, end)], ...overrides });
+}
+
+export function buildFile(text: string, overrides: Partial<ImportFile> = {}): ImportFile {
+  const readText = (): Promise<string> => Promise.resolve(text);
+  return { name: 'export.csv', sizeBytes: text.length, readText, ...overrides };
+}
+
+export function readTexts(...texts: string[]): Promise<NightBatch> {
+  const files = texts.map((text) => buildFile(text));
+  return readImportFiles(files, STEP_OPTIONS);
+}
+
+export function listSkipReasons(batch: Pick<NightBatch, 'skippedRecords'>): SkipReason[] {
+  return batch.skippedRecords.map((record) => record.reason);
+}
