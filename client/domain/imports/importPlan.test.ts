@@ -1,8 +1,13 @@
 import { buildNight } from '@tests/support/builders';
 
-import { assembleNights } from './assembleNights';
 import { planImport } from './importPlan';
-import { buildSample, buildSession, completeSteps, listSkipReasons } from './testing/builders';
+import {
+  assembleBatch,
+  buildSample,
+  buildSession,
+  completeSteps,
+  listSkipReasons,
+} from './testing/builders';
 
 const EMPTY_PLAN = {
   newNights: [],
@@ -18,7 +23,7 @@ const STAGED_SESSION = buildSession('23:00', '06:00', {
 });
 
 function planSession(session, options = {}) {
-  const batch = completeSteps(assembleNights([session]));
+  const batch = assembleBatch(session);
   const defaults = { storedNights: [], now: new Date('2026-06-20T12:00'), createId: () => 'new' };
   return completeSteps(planImport(batch, { ...defaults, ...options }));
 }

@@ -1,6 +1,7 @@
+import { assembleNights } from '../assembleNights';
 import { parseDateTime } from '../files/dateTimeText';
 import { readImportFiles, type ImportFile } from '../files/readImportFiles';
-import type { NightBatch, SkipReason } from '../nightBatch';
+import type { NightBatch, NightData, SkipReason } from '../nightBatch';
 import type { RecordedInstant } from '../recordedInstant';
 import type { SleepSession, SleepStage, StageInterval } from '../sleepSession';
 import type { Steps } from '../steps';
@@ -40,6 +41,23 @@ export function buildSample(
   overrides: Partial<SleepSession> = {},
 ): SleepSession {
   return buildSession(start, end, { intervals: [buildInterval(stage, start, end)], ...overrides });
+}
+
+export const WATCH_SAMPLES = [
+  buildSample('light', '23:20', '03:00'),
+  buildSample('deep', '03:00', '04:20'),
+  buildSample('rem', '04:20', '06:00'),
+];
+
+export function assembleBatch(...sessions: SleepSession[]): NightBatch {
+  return completeSteps(assembleNights(sessions));
+}
+
+/** Throws unless `sessions` give exactly one night. */
+export function assembleNight(...sessions: SleepSession[]): NightData {
+  const { nights } = assembleBatch(...sessions);
+  if (!nights[0] || nights.length > 1) throw new Error(`Expected 1 night, got ${nights.length}.`);
+  return nights[0];
 }
 
 export function buildFile(text: string, overrides: Partial<ImportFile> = {}): ImportFile {
