@@ -11,6 +11,7 @@ import { unavailableHealthSource } from './services/health/healthSource';
 import { getPhoneLocale } from './services/locale/phoneLocale';
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
+import { systemShareSheet } from './services/sharing/systemShareSheet';
 
 const services: AppServices = {
   storage: AsyncStorage,
@@ -18,6 +19,7 @@ const services: AppServices = {
   createId: randomUUID,
   getLocale: getPhoneLocale,
   DateTimePicker: NativeDateTimePicker,
+  shareSheet: systemShareSheet,
   notifier: localNotifier,
   billing: unavailableBilling,
   healthSource: unavailableHealthSource,

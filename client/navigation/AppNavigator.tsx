@@ -14,7 +14,6 @@ import { SetupScreen } from '@/screens/onboarding/SetupScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
-import { MorningReviewScreen } from '@/screens/review/MorningReviewScreen';
 import { BreathingScreen } from '@/screens/routine/BreathingScreen';
 import { JournalScreen } from '@/screens/routine/JournalScreen';
 import { ReadinessScreen } from '@/screens/routine/ReadinessScreen';
@@ -22,11 +21,20 @@ import { StretchScreen } from '@/screens/routine/StretchScreen';
 import { AppSettingsScreen } from '@/screens/settings/AppSettingsScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { StardustScreen } from '@/screens/stardust/StardustScreen';
-import { NightWizardScreen } from '@/screens/wizard/NightWizardScreen';
 import { profileDocument } from '@/stores/profile/profile';
 
+import { createLazyScreen, renderWithSuspense } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+
+const MorningReviewScreen = createLazyScreen(
+  () => import('@/screens/review/MorningReviewScreen'),
+  'MorningReviewScreen',
+);
+const NightWizardScreen = createLazyScreen(
+  () => import('@/screens/wizard/NightWizardScreen'),
+  'NightWizardScreen',
+);
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -58,7 +66,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderWithSuspense} screenOptions={{ headerShown: false }}>
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

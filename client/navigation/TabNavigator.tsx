@@ -6,6 +6,7 @@ import { useRoutineDayStart } from '@/hooks/useRoutine';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { renderWithSuspense } from './lazyScreen';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderWithSuspense}
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Today" component={DashboardScreen} />

@@ -5,6 +5,7 @@ import type { Clock } from './clock/clock';
 import type { HealthSource } from './health/healthSource';
 import type { Notifier } from './notifier/notifier';
 import type { DateTimePicker } from './picker/dateTimePicker';
+import type { ShareSheet } from './sharing/shareSheet';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
 /** Everything outside the app's own code. An entry point creates these and passes them to `App`. */
@@ -14,6 +15,7 @@ export interface AppServices {
   createId: () => string;
   getLocale: () => LocaleSettings;
   DateTimePicker: DateTimePicker;
+  shareSheet: ShareSheet;
   notifier: Notifier;
   billing: Billing;
   healthSource: HealthSource;

@@ -9,9 +9,9 @@ import { FieldCard } from '@/components/controls/FieldCard';
 import { Sheet } from '@/components/layout/Sheet';
 import { reminderKindSchema } from '@/domain/routine/reminders';
 
+import { devControls } from './devControls';
 import type { DevSettings } from '../fakes/devSettings';
 import { SCENARIOS } from '../scenarios/scenarios';
-import { devControls } from './devControls';
 
 const { settings, services, restart, loadScenario } = devControls;
 

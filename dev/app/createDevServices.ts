@@ -4,9 +4,11 @@ import { Platform } from 'react-native';
 
 import { getPhoneLocale } from '@/services/locale/phoneLocale';
 import { NativeDateTimePicker } from '@/services/picker/NativeDateTimePicker';
+import { systemShareSheet } from '@/services/sharing/systemShareSheet';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { BrowserDateTimePicker } from '../browser/BrowserDateTimePicker';
+import { createBrowserShareSheet } from '../browser/browserShareSheet';
 import { indexedDbStorage } from '../browser/indexedDbStorage';
 import type { DevSettingsStore } from '../fakes/devSettings';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
@@ -21,6 +23,7 @@ export function createDevServices(settings: DevSettingsStore): FakeServices {
     ...createFakeServices(settings, deviceStorage),
     createId: randomUUID,
     getLocale: getPhoneLocale,
+    shareSheet: isBrowser ? createBrowserShareSheet(settings) : systemShareSheet,
     DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
   };
 }

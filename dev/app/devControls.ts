@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createDevServices, deviceStorage } from './createDevServices';
 import { createDevSettings, type DevSettings } from '../fakes/devSettings';
 import type { Scenario } from '../scenarios/scenarios';
 import { seedScenario } from '../scenarios/seedScenario';
-import { createDevServices, deviceStorage } from './createDevServices';
 
 const SETTINGS_KEY = 'dev/settings';
 

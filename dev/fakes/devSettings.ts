@@ -18,6 +18,7 @@ export interface DevSettings {
   /** What the user answers to the notification prompt. */
   notificationAnswer: 'granted' | 'denied';
   healthAccess: HealthAccess;
+  shareBehavior: 'succeed' | 'fail';
 }
 
 export type DevSettingsStore = StoreApi<DevSettings>;
@@ -32,6 +33,7 @@ export function createDevSettings(overrides: Partial<DevSettings> = {}): DevSett
     notificationPermission: 'undetermined',
     notificationAnswer: 'granted',
     healthAccess: 'granted',
+    shareBehavior: 'succeed',
     ...overrides,
   }));
 }

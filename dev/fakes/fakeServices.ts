@@ -1,11 +1,12 @@
-import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import type { AppServices } from '@/services/appServices';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock';
 import type { DevSettingsStore } from './devSettings';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeHealthSource } from './fakeHealthSource';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
+import { createFakeShareSheet } from './fakeShareSheet';
 import { createFaultyStorage } from './faultyStorage';
 
 export interface FakeServices extends AppServices {
@@ -28,6 +29,7 @@ export function createFakeServices(
     createId: () => globalThis.crypto.randomUUID(),
     getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true }),
     DateTimePicker: () => null,
+    shareSheet: createFakeShareSheet(settings),
     notifier: createFakeNotifier(settings),
     billing: createFakeBilling(settings, clock),
     healthSource: createFakeHealthSource(settings),

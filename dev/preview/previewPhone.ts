@@ -1,10 +1,10 @@
 import type { Page } from 'playwright-core';
 
+import type { PreviewServer } from './previewServer';
 import type { DevControls } from '../app/devControls';
 import type { DevSettings } from '../fakes/devSettings';
 import { createFakeEntitlement } from '../fakes/fakeBilling';
 import type { Scenario } from '../scenarios/scenarios';
-import type { PreviewServer } from './previewServer';
 
 declare global {
   /** Defined in the page by the dev entry. */

@@ -2,13 +2,13 @@ import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { createCamera } from './camera';
+import { writeContactSheets } from './contactSheet';
+import type { ScreenshotFlow } from './screenshotFlow';
 import { buildPreview } from '../preview/buildPreview';
 import { openPhone } from '../preview/previewPhone';
 import { startPreviewServer, type PreviewServer } from '../preview/previewServer';
 import { REPOSITORY_ROOT } from '../tools/environment';
-import { createCamera } from './camera';
-import { writeContactSheets } from './contactSheet';
-import type { ScreenshotFlow } from './screenshotFlow';
 
 const FLOW_DIRECTORY = path.join(__dirname, 'flows');
 

@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { palette, radius, sizes, space, withAlpha } from '@/constants/theme';
 
+import { Touchable } from './Touchable';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
-import { Touchable } from './Touchable';
 
 const CONTENT_COLORS = {
   primary: palette.onAccent,

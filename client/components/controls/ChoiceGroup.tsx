@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { palette, radius, sizes, space, withAlpha } from '@/constants/theme';
 
+import { Touchable } from './Touchable';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Stack';
-import { Touchable } from './Touchable';
 
 export interface Choice<Value> {
   value: Value;

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { palette, radius, sizes, withAlpha } from '@/constants/theme';
 
-import { Icon, type IconName } from '../display/Icon';
 import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../display/Icon';
 
 interface IconButtonProps {
   icon: IconName;

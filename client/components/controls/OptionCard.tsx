@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radius, space, withAlpha } from '@/constants/theme';
 
+import { Touchable } from './Touchable';
 import { AppText } from '../display/AppText';
 import { CheckMark } from '../display/CheckMark';
 import type { IconName } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
-import { Touchable } from './Touchable';
 
 interface OptionCardProps {
   icon?: IconName;

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { palette } from '@/constants/theme';
 
-import { AppText } from '../display/AppText';
-import { Row } from '../layout/Stack';
 import { ChoiceGroup } from './ChoiceGroup';
 import { FieldCard } from './FieldCard';
+import { AppText } from '../display/AppText';
+import { Row } from '../layout/Stack';
 
 interface RatingFieldProps {
   label: string;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radius, sizes, space, withAlpha } from '@/constants/theme';
 
-import { AppText } from '../display/AppText';
-import { Row } from '../layout/Stack';
 import type { Choice } from './ChoiceGroup';
 import { Touchable } from './Touchable';
+import { AppText } from '../display/AppText';
+import { Row } from '../layout/Stack';
 
 interface SegmentedControlProps<Value> {
   choices: Choice<Value>[];

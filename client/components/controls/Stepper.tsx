@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { clamp } from '@/domain/math';
 
+import { IconButton } from './IconButton';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Stack';
-import { IconButton } from './IconButton';
 
 interface StepperProps {
   /** Names the value for screen readers. */

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { palette, sizes } from '@/constants/theme';
 
+import { Touchable } from './Touchable';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
-import { Touchable } from './Touchable';
 
 interface TextButtonProps {
   label: string;

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { palette, space } from '@/constants/theme';
 
-import { Column, Row } from '../layout/Stack';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Column, Row } from '../layout/Stack';
 
 export interface Benefit {
   icon: IconName;

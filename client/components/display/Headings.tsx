@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { palette, space } from '@/constants/theme';
 
-import { Column, Row } from '../layout/Stack';
 import { AppText } from './AppText';
+import { Column, Row } from '../layout/Stack';
 
 interface PageHeadingProps {
   title: string;

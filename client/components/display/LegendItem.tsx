@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radius } from '@/constants/theme';
 
-import { Row } from '../layout/Stack';
 import { AppText } from './AppText';
+import { Row } from '../layout/Stack';
 
 export function LegendItem({ label, color }: { label: string; color: string }): ReactNode {
   return (

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { palette, space } from '@/constants/theme';
 
-import { Row } from '../layout/Stack';
-import { Surface } from '../layout/Surface';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Row } from '../layout/Stack';
+import { Surface } from '../layout/Surface';
 
 interface StatTileProps {
   label: string;

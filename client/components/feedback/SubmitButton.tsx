@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from './Banner';
 import { ActionButton } from '../controls/ActionButton';
 import { Column } from '../layout/Stack';
-import { Banner } from './Banner';
 
 const SAVE_FAILURE_MESSAGE =
   'That didn’t save. Your answers are still here. Check that your phone has free space.';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radius, space, withAlpha } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
+import { Row } from './Stack';
 import { AppText } from '../display/AppText';
 import type { IconName } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
-import { Row } from './Stack';
 
 interface CapsuleHeaderProps {
   icon: IconName;

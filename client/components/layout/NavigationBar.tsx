@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '@/constants/theme';
 
+import { Row } from './Stack';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
-import { Row } from './Stack';
 
 interface NavigationBarProps {
   title?: string;

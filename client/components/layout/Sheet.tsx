@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radius, sizes, space } from '@/constants/theme';
 
-import { IconButton } from '../controls/IconButton';
-import { AppText } from '../display/AppText';
 import { Entrance } from './Entrance';
 import { useBottomInset } from './Screen';
 import { Row } from './Stack';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
 
 interface SheetProps {
   title: string;

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { palette } from '@/constants/theme';
 import type { Night } from '@/domain/nights/night';
 
+import { RESTFULNESS_NAMES } from './nightText';
 import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
-import { RESTFULNESS_NAMES } from './nightText';
 
 /** What the user reported. A measured night can have none of it. */
 export function FeelingRows({ night }: { night: Night }): ReactNode {

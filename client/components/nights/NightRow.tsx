@@ -7,11 +7,11 @@ import { getSleepMinutes, type Night } from '@/domain/nights/night';
 import { rateNight } from '@/domain/nights/rating';
 import { useFormatter } from '@/hooks/useEnvironment';
 
+import { formatSleepPeriod, RATING_STYLES } from './nightText';
+import { StageStrip } from './StageStrip';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Column, Row } from '../layout/Stack';
-import { formatSleepPeriod, RATING_STYLES } from './nightText';
-import { StageStrip } from './StageStrip';
 
 interface NightRowProps {
   night: Night;

@@ -11,7 +11,7 @@ import { SLEEP_STAGES } from './nightText';
 const BAR_HEIGHT = 22;
 const SEGMENT_GAP = 3;
 /** chart-kit reserves this margin for axes even when they are hidden. */
-const AXIS_MARGIN = { top: 18, right: 14, bottom: 34, left: 18 };
+const AXIS_MARGIN = { top: 18, right: 14, bottom: 34, left: 10 };
 
 const SERIES = SLEEP_STAGES.map(({ key, label }) => ({
   yKey: key,

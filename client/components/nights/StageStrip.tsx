@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { stageColors } from '@/constants/theme';
 import type { StageMinutes } from '@/domain/nights/night';
 
-import { SegmentBar } from '../display/SegmentBar';
 import { SLEEP_STAGES } from './nightText';
+import { SegmentBar } from '../display/SegmentBar';
 
 /** A thumbnail of the stage bar, light enough for list rows. */
 export function StageStrip({ stages }: { stages: StageMinutes }): ReactNode {

@@ -5,13 +5,13 @@ import { palette, stageColors } from '@/constants/theme';
 import { formatCompactDuration, formatDuration } from '@/domain/format/duration';
 import type { Night } from '@/domain/nights/night';
 
+import { SLEEP_STAGES } from './nightText';
+import { StageBar } from './StageBar';
 import { AppText } from '../display/AppText';
 import { Badge } from '../display/Badge';
 import { LegendItem } from '../display/LegendItem';
 import { Column, Row } from '../layout/Stack';
 import { Surface } from '../layout/Surface';
-import { SLEEP_STAGES } from './nightText';
-import { StageBar } from './StageBar';
 
 export function StagesCard({ night }: { night: Night }): ReactNode {
   const sourceLabel = night.stagesEstimated ? 'Estimated' : 'Measured';

@@ -13,13 +13,13 @@ import {
 } from '@/stores/rewards/celebrations';
 import { rewardIndexDocument } from '@/stores/rewards/rewardDocuments';
 
+import { Emblem } from './Emblem';
 import { ActionButton } from '../controls/ActionButton';
 import { playHaptic } from '../controls/haptics';
 import { AppText } from '../display/AppText';
 import { Badge } from '../display/Badge';
 import { Sheet } from '../layout/Sheet';
 import { Column } from '../layout/Stack';
-import { Emblem } from './Emblem';
 
 /** Lets the previous sheet close and the ring fill first. */
 const OPENING_DELAY_MS = 900;

@@ -5,12 +5,12 @@ import { useAvailableDocuments, useDocument } from '@/hooks/useDocuments';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { rewardCollection, rewardIndexDocument } from '@/stores/rewards/rewardDocuments';
 
+import { describeReward, formatRewardAmounts } from './rewardText';
 import { ActionButton } from '../controls/ActionButton';
 import { Banner } from '../feedback/Banner';
 import { LoadPlaceholder } from '../feedback/LoadPlaceholder';
 import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
-import { describeReward, formatRewardAmounts } from './rewardText';
 
 const PAGE_SIZE = 12;
 

@@ -11,10 +11,10 @@ import { getRecordedTime } from '@/domain/time/timestamp';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useProfile } from '@/hooks/useProfile';
 
+import { ACTIVITY_STYLES, MOOD_NAMES, STRESS_NAMES } from './routineText';
 import { Badge } from '../display/Badge';
 import { CheckMark } from '../display/CheckMark';
 import { ListRow } from '../layout/ListRow';
-import { ACTIVITY_STYLES, MOOD_NAMES, STRESS_NAMES } from './routineText';
 
 interface ActivityRowProps {
   kind: ActivityKind;

@@ -4,12 +4,12 @@ import { palette } from '@/constants/theme';
 import { REWARD_AMOUNTS } from '@/domain/rewards/rewards';
 import type { Quest, QuestKind } from '@/domain/routine/quests';
 
+import { QUEST_STYLES } from './routineText';
 import { AppText } from '../display/AppText';
 import { CheckMark } from '../display/CheckMark';
 import { SectionHeading } from '../display/Headings';
 import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
-import { QUEST_STYLES } from './routineText';
 
 const REWARD_TEXT = `${REWARD_AMOUNTS.quest.xp} XP · ${REWARD_AMOUNTS.quest.stardust} Stardust`;
 

@@ -8,6 +8,7 @@ import type { SleepTimes } from '@/domain/nights/sleepPeriod';
 import { getForwardDistance, toMinuteOfDay } from '@/domain/time/clockTime';
 import { useFormatter } from '@/hooks/useEnvironment';
 
+import { DialHandle, MINUTES_PER_DEGREE } from './DialHandle';
 import { AppText } from '../display/AppText';
 import {
   createArcPath,
@@ -15,7 +16,6 @@ import {
   getPointOnCircle,
   type CircleGeometry,
 } from '../graphics/geometry';
-import { DialHandle, MINUTES_PER_DEGREE } from './DialHandle';
 
 const MAX_SIZE = 284;
 const TRACK_WIDTH = 38;

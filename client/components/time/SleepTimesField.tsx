@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import type { SleepTimes } from '@/domain/nights/sleepPeriod';
 
-import { Row } from '../layout/Stack';
 import { SleepDial } from './SleepDial';
 import { TimeCard } from './TimeCard';
+import { Row } from '../layout/Stack';
 
 interface SleepTimesFieldProps {
   times: SleepTimes;

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { selectCyclically } from '../math';
-import { calendarDateSchema } from '../time/calendarDate';
-import { timestampSchema } from '../time/timestamp';
 import type { BriefContext } from './briefContext';
 import { listComparisonSentences } from './comparisonText';
 import { listFindings } from './findings';
 import { describeFinding } from './findingText';
+import { calendarDateSchema } from '../time/calendarDate';
+import { timestampSchema } from '../time/timestamp';
 
 /** A regenerated brief. A night without one shows `generateBriefText` with variant 0. */
 export const briefSchema = z.object({

@@ -1,8 +1,8 @@
+import type { BriefContext } from './briefContext';
 import { formatCount } from '../format/count';
 import { formatDuration } from '../format/duration';
 import type { Baseline } from '../nights/baseline';
 import { getSleepMinutes } from '../nights/night';
-import type { BriefContext } from './briefContext';
 
 const SIMILAR_SLEEP_MIN = 10;
 const SIMILAR_SCORE_POINTS = 2;

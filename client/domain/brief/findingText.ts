@@ -1,10 +1,10 @@
+import type { BriefContext } from './briefContext';
+import { getBedtimeShift, type FindingKind } from './findings';
 import { formatDuration } from '../format/duration';
 import { getSleepMinutes, SLEEP_GOAL_MIN } from '../nights/night';
 import { getScheduledMinutes } from '../profile/profile';
 import { computeEveningPlan } from '../routine/eveningPlan';
 import { shiftClockTime } from '../time/clockTime';
-import type { BriefContext } from './briefContext';
-import { getBedtimeShift, type FindingKind } from './findings';
 
 export interface FindingText {
   observation: string;

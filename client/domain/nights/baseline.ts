@@ -1,6 +1,8 @@
 import { mean, median } from 'simple-statistics';
 
 import { roundHalfUp } from '../math';
+import { getSleepMinutes, type Night } from './night';
+import type { SleepTimes } from './sleepPeriod';
 import {
   getTrailingRange,
   shiftDate,
@@ -9,8 +11,6 @@ import {
 } from '../time/calendarDate';
 import { computeCircularMedian } from '../time/clockTime';
 import { getRecordedTime } from '../time/timestamp';
-import { getSleepMinutes, type Night } from './night';
-import type { SleepTimes } from './sleepPeriod';
 
 const BASELINE_DAY_COUNT = 14;
 

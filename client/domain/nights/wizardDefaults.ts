@@ -1,11 +1,11 @@
 import { roundToStep } from '../math';
-import type { TargetSchedule } from '../profile/profile';
-import type { CalendarDate } from '../time/calendarDate';
-import { toClockTime, toMinuteOfDay, type ClockTime } from '../time/clockTime';
 import { computeBaseline } from './baseline';
 import type { ManualNightInput } from './manualNight';
 import type { Night } from './night';
 import { getSleepTimes } from './sleepPeriod';
+import type { TargetSchedule } from '../profile/profile';
+import type { CalendarDate } from '../time/calendarDate';
+import { toClockTime, toMinuteOfDay, type ClockTime } from '../time/clockTime';
 
 export const WIZARD_MINUTE_STEP = 5;
 const DEFAULT_LATENCY_MIN = 15;

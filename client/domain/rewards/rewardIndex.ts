@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { getMonthKey } from '../time/calendarDate';
 import type { Collectible } from './collectibles';
 import {
   getOneTimeKey,
@@ -9,6 +8,7 @@ import {
   type RewardEvent,
   type StreakMilestone,
 } from './rewards';
+import { getMonthKey } from '../time/calendarDate';
 
 const rewardTotalsSchema = z.object({ xp: z.int(), levelXp: z.int(), stardust: z.int() });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Collectible } from './collectibles';
 import type { Night } from '../nights/night';
 import type { ActivityKind } from '../routine/activities';
 import type { QuestKind } from '../routine/quests';
@@ -10,7 +11,6 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from '../time/calendarDate';
-import type { Collectible } from './collectibles';
 
 export const REWARD_AMOUNTS = {
   activity: { xp: 10, stardust: 0 },

@@ -1,7 +1,7 @@
-import type { TargetSchedule } from '../profile/profile';
-import { getForwardDistance, shiftClockTime, type ClockTime } from '../time/clockTime';
 import type { ActivityKind } from './activities';
 import { isActivityDone, type RoutineDay } from './routineDay';
+import type { TargetSchedule } from '../profile/profile';
+import { getForwardDistance, shiftClockTime, type ClockTime } from '../time/clockTime';
 
 /** Minutes before bedtime. */
 const PLAN_LEAD_MIN = { lastCaffeine: 540, windDown: 60, screensOff: 30, bedtime: 0 };

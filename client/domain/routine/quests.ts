@@ -1,8 +1,8 @@
 import { selectCyclically } from '../math';
-import { countDaysBetween, type CalendarDate } from '../time/calendarDate';
 import { listArcActivities, type ActivityKind } from './activities';
 import { computeRing, countClosedArcs } from './ring';
 import { countDoneActivities, type RoutineDay } from './routineDay';
+import { countDaysBetween, type CalendarDate } from '../time/calendarDate';
 
 export interface QuestFacts {
   day: RoutineDay;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { computeEveningPlan } from './eveningPlan';
 import type { TargetSchedule } from '../profile/profile';
 import { shiftClockTime, type ClockTime } from '../time/clockTime';
-import { computeEveningPlan } from './eveningPlan';
 
 const MORNING_LOG_DELAY_MIN = 20;
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { CalendarDate } from '../time/calendarDate';
-import { timestampSchema } from '../time/timestamp';
 import { ACTIVITY_KINDS, activityKindSchema, type ActivityKind } from './activities';
 import { habitLogSchema, type HabitLog } from './habitLog';
+import type { CalendarDate } from '../time/calendarDate';
+import { timestampSchema } from '../time/timestamp';
 
 export const routineDaySchema = habitLogSchema.extend({
   /** When each activity was first completed. */

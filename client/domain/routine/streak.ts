@@ -1,6 +1,6 @@
-import { shiftDate, type CalendarDate } from '../time/calendarDate';
 import type { QuestFacts } from './quests';
 import { countDoneActivities, findRoutineDay, type RoutineDay } from './routineDay';
+import { shiftDate, type CalendarDate } from '../time/calendarDate';
 
 export function qualifiesForStreak({ day, hasNight }: QuestFacts): boolean {
   return hasNight && countDoneActivities(day) > 0;

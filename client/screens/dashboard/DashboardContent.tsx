@@ -13,12 +13,12 @@ import { useNightCount } from '@/hooks/useNights';
 import { useProfile } from '@/hooks/useProfile';
 import type { WeekSummary } from '@/hooks/useRoutine';
 
-import { useActivityLauncher } from '../routine/useActivityLauncher';
 import { FirstNightSection } from './FirstNightSection';
 import { HeroCard } from './HeroCard';
 import { ProgressTiles } from './ProgressTiles';
 import { RecentNights } from './RecentNights';
 import { UpNextCard } from './UpNextCard';
+import { useActivityLauncher } from '../routine/useActivityLauncher';
 
 export function DashboardContent({ week }: { week: WeekSummary }): ReactNode {
   const navigation = useNavigation();

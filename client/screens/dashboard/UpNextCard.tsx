@@ -35,10 +35,12 @@ export function UpNextCard({ day, onOpen }: UpNextCardProps): ReactNode {
     );
   }
 
-  const { icon, title, subtitle } = ACTIVITY_STYLES[next.kind];
+  const { icon, title } = ACTIVITY_STYLES[next.kind];
   const arc = computeArcProgress(day, ACTIVITY_ARCS[next.kind]);
   const purpose =
-    arc.doneCount === ACTIVITIES_PER_ARC - 1 ? `Closes your ${arc.kind} arc` : subtitle;
+    arc.doneCount === ACTIVITIES_PER_ARC - 1
+      ? `Closes your ${arc.kind} arc`
+      : `For your ${arc.kind} arc`;
   const timing = next.isDue
     ? `bed at ${formatTime(profile.bedtimeTarget)}`
     : `around ${formatTime(next.dueTime)}`;

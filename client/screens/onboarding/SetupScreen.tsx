@@ -14,6 +14,7 @@ import { useStepFlow } from '@/hooks/useStepFlow';
 import { createProfile } from '@/stores/profile/profile';
 import { enableReminders } from '@/stores/reminders/reminders';
 
+import { RemindersStep } from './RemindersStep';
 import { AboutYouFields } from '../profile/AboutYouFields';
 import { ScheduleFields } from '../profile/ScheduleFields';
 import { SourceOptions } from '../profile/SourceOptions';
@@ -22,7 +23,6 @@ import {
   useProfileForm,
   type ProfileFormValues,
 } from '../profile/useProfileForm';
-import { RemindersStep } from './RemindersStep';
 
 const STEPS = ['about', 'schedule', 'source', 'reminders'] as const;
 

@@ -14,7 +14,7 @@ export function ScheduleFields({ form }: { form: ProfileForm }): ReactNode {
     <>
       <PageHeading
         title="Your usual night"
-        subtitle="Your evening plan and reminders follow these times."
+        subtitle="Your plan and reminders follow these times."
       />
       <SleepTimesField
         times={{ bedTime: bed.field.value, wakeTime: wake.field.value }}

@@ -9,9 +9,9 @@ import { RewardHistory } from '@/components/rewards/RewardHistory';
 import { QuestList } from '@/components/routine/QuestList';
 import { useWeekSummary, type WeekSummary } from '@/hooks/useRoutine';
 
-import { useActivityLauncher } from '../routine/useActivityLauncher';
 import { LevelCard } from './LevelCard';
 import { StreakCard } from './StreakCard';
+import { useActivityLauncher } from '../routine/useActivityLauncher';
 
 export function ProgressScreen(): ReactNode {
   const week = useWeekSummary();

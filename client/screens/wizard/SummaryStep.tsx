@@ -29,7 +29,7 @@ export function SummaryStep({ input, night, onEditStep }: SummaryStepProps): Rea
     <>
       <PageHeading
         title="Does this look right?"
-        subtitle={`About ${formatDuration(getSleepMinutes(night))} asleep. Tap a line to change it.`}
+        subtitle={`About ${formatDuration(getSleepMinutes(night))} asleep.`}
       />
       <RowGroup>
         <ListRow

@@ -6,8 +6,8 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { Sheet } from '@/components/layout/Sheet';
 import { palette } from '@/constants/theme';
 
-import { getPhoneLocale } from '../locale/phoneLocale';
 import type { DateTimePicker, DateTimePickerProps } from './dateTimePicker';
+import { getPhoneLocale } from '../locale/phoneLocale';
 
 /** Android's picker is a system dialog with its own buttons. */
 function AndroidDialogPicker(props: DateTimePickerProps): ReactNode {

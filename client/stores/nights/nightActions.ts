@@ -4,11 +4,11 @@ import { listNightRewards } from '@/domain/rewards/rewards';
 import { toCalendarDate, type CalendarDate } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
+import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
 import { putItem, readItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
 import { grantRewards } from '../rewards/grantRewards';
 import { advanceQuestsAndStreak } from '../routine/advanceQuestsAndStreak';
-import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
 
 interface SaveNightRequest {
   night: Night;

@@ -3,8 +3,8 @@ import type { BriefContext } from '@/domain/brief/briefContext';
 import { toTimestamp } from '@/domain/time/timestamp';
 
 import type { AppContext } from '../appContext';
-import { putItem, readItem } from '../persistence/monthlyCollection';
 import { briefCollection } from './nightDocuments';
+import { putItem, readItem } from '../persistence/monthlyCollection';
 
 export function regenerateBrief(
   { database, services }: AppContext,

@@ -10,9 +10,9 @@ import { createForgeReward } from '@/domain/rewards/rewards';
 import { getRoutineDay } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
-import type { StoredDocument } from '../persistence/storedDocument';
 import { grantRewards } from './grantRewards';
 import { rewardIndexDocument } from './rewardDocuments';
+import type { StoredDocument } from '../persistence/storedDocument';
 
 const equipmentSchema = z.object({ ringSkin: ringSkinIdSchema, cardFrame: cardFrameIdSchema });
 

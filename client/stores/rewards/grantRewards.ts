@@ -8,9 +8,9 @@ import {
 } from '@/domain/rewards/rewards';
 import { getMonthKey } from '@/domain/time/calendarDate';
 
+import { rewardCollection, rewardIndexDocument } from './rewardDocuments';
 import type { Transaction } from '../persistence/storedDocument';
 import { entitlementDocument, selectPlan } from '../premium/entitlement';
-import { rewardCollection, rewardIndexDocument } from './rewardDocuments';
 
 /** Appends each of `rewards` that has not been granted before. */
 export async function grantRewards(

@@ -4,11 +4,11 @@ import type { RoutineDay } from '@/domain/routine/routineDay';
 import { qualifiesForStreak } from '@/domain/routine/streak';
 import { getRoutineDay, shiftDate } from '@/domain/time/calendarDate';
 
+import { readRoutineDay, routineDayCollection } from './routineDocuments';
 import { nightCollection } from '../nights/nightDocuments';
 import { putItem, readItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
 import { grantRewards } from '../rewards/grantRewards';
-import { readRoutineDay, routineDayCollection } from './routineDocuments';
 
 /** Records what the routine day of `now` has earned so far. Repeating it changes nothing. */
 export async function advanceQuestsAndStreak(transaction: Transaction, now: Date): Promise<void> {

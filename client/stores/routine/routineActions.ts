@@ -7,12 +7,12 @@ import type { ClockTime } from '@/domain/time/clockTime';
 import { toTimestamp } from '@/domain/time/timestamp';
 
 import type { AppContext } from '../appContext';
+import { advanceQuestsAndStreak } from './advanceQuestsAndStreak';
+import { readRoutineDay, routineDayCollection } from './routineDocuments';
 import { putItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
 import { applyProfileChanges } from '../profile/profile';
 import { grantRewards } from '../rewards/grantRewards';
-import { advanceQuestsAndStreak } from './advanceQuestsAndStreak';
-import { readRoutineDay, routineDayCollection } from './routineDocuments';
 
 export interface ActivityCompletion {
   kind: ActivityKind;

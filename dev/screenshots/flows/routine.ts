@@ -1,4 +1,3 @@
-import { SCENARIOS } from '../../scenarios/scenarios';
 import type { ScreenshotFlow } from '../screenshotFlow';
 
 const EVENING = '2027-01-11T21:41:00+01:00';
