@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
+import './browser/preview.css';
 import { DevApp } from './app/DevApp';
 import { devControls } from './app/devControls';
 

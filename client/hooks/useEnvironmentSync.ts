@@ -5,7 +5,6 @@ import { refreshEntitlement } from '@/stores/premium/entitlement';
 import { refreshNotificationPermission } from '@/stores/reminders/reminders';
 
 import { useAppContext } from './useAppContext';
-import { useEnvironment } from './useEnvironment';
 import { useForegroundEffect } from './useForegroundEffect';
 
 const MINUTE_MS = 60_000;
@@ -13,15 +12,19 @@ const MINUTE_MS = 60_000;
 /** Keeps the app in step with the phone's clock, locale, permissions and store account. */
 export function useEnvironmentSync(): void {
   const context = useAppContext();
-  const nowMs = useEnvironment(({ now }) => now.getTime());
 
   useEffect(() => {
-    const interval = setInterval(
-      () => refreshCurrentTime(context),
-      MINUTE_MS - (nowMs % MINUTE_MS),
-    );
-    return () => clearInterval(interval);
-  }, [context, nowMs]);
+    let timeout: ReturnType<typeof setTimeout>;
+    function scheduleNextMinute(): void {
+      const delayMs = MINUTE_MS - (context.services.clock.getCurrentTime().getTime() % MINUTE_MS);
+      timeout = setTimeout(() => {
+        refreshCurrentTime(context);
+        scheduleNextMinute();
+      }, delayMs);
+    }
+    scheduleNextMinute();
+    return () => clearTimeout(timeout);
+  }, [context]);
 
   useForegroundEffect(() => {
     refreshCurrentTime(context);

@@ -20,6 +20,7 @@ import { ReadinessScreen } from '@/screens/routine/ReadinessScreen';
 import { StretchScreen } from '@/screens/routine/StretchScreen';
 import { AppSettingsScreen } from '@/screens/settings/AppSettingsScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { StardustScreen } from '@/screens/stardust/StardustScreen';
 import { profileDocument } from '@/stores/profile/profile';
 
@@ -95,6 +96,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
             />
           </>
         )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
       {hasProfile && <EarningsToast />}
     </NavigationContainer>

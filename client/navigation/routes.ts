@@ -23,6 +23,7 @@ export type StackRoutes = {
   Stardust: undefined;
   Paywall: undefined;
   AppSettings: undefined;
+  Privacy: undefined;
   EditProfile: { section: 'about' | 'schedule' };
 };
 

@@ -1,16 +1,14 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createCamera } from './camera';
 import { writeContactSheets } from './contactSheet';
-import type { ScreenshotFlow } from './screenshotFlow';
+import { listFlowGroups, loadFlows } from './flowGroups';
 import { buildPreview } from '../preview/buildPreview';
 import { openPhone } from '../preview/previewPhone';
 import { startPreviewServer, type PreviewServer } from '../preview/previewServer';
 import { REPOSITORY_ROOT } from '../tools/environment';
-
-const FLOW_DIRECTORY = path.join(__dirname, 'flows');
 
 const { values: options, positionals: requestedGroups } = parseArgs({
   allowPositionals: true,
@@ -26,9 +24,6 @@ const variant = textScale === 1 ? options.size : `${options.size}-text-${textSca
 const outputDirectory = path.join(REPOSITORY_ROOT, 'screenshots', variant);
 
 async function captureGroup(server: PreviewServer, group: string): Promise<void> {
-  const { flows }: { flows: ScreenshotFlow[] } = await import(
-    path.join(FLOW_DIRECTORY, `${group}.ts`)
-  );
   const groupDirectory = path.join(outputDirectory, group);
   const screenshotPaths: string[] = [];
   rmSync(groupDirectory, { recursive: true, force: true });
@@ -39,7 +34,7 @@ async function captureGroup(server: PreviewServer, group: string): Promise<void>
     return screenshotPath;
   }
 
-  for (const { run, ...phoneOptions } of flows) {
+  for (const { run, ...phoneOptions } of await loadFlows(group)) {
     const phone = await openPhone(server, { viewport: { width, height }, ...phoneOptions });
     const camera = createCamera(phone.page, { getPath, textScale });
     await run({ ...phone, ...camera }).catch(async (error: unknown) => {
@@ -57,10 +52,9 @@ async function captureGroup(server: PreviewServer, group: string): Promise<void>
 
 async function main(): Promise<void> {
   if (!options['skip-build']) buildPreview();
-  const allGroups = readdirSync(FLOW_DIRECTORY).map((file) => path.basename(file, '.ts'));
   const server = await startPreviewServer();
   try {
-    for (const group of requestedGroups.length > 0 ? requestedGroups : allGroups) {
+    for (const group of requestedGroups.length > 0 ? requestedGroups : listFlowGroups()) {
       await captureGroup(server, group);
     }
   } finally {

@@ -1,11 +1,15 @@
 import { getRewardTotals } from '@/domain/rewards/rewardIndex';
+import { saveNight } from '@/stores/nights/nightActions';
 import { rewardIndexDocument } from '@/stores/rewards/rewardDocuments';
+import { completeActivity } from '@/stores/routine/routineActions';
 import { createDevSettings } from '@dev/fakes/devSettings';
 import { createFakeEntitlement } from '@dev/fakes/fakeBilling';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { createMemoryStorage } from '@dev/fakes/memoryStorage';
 import { SCENARIOS } from '@dev/scenarios/scenarios';
 import { seedScenario, startHeadlessApp } from '@dev/scenarios/seedScenario';
+
+import { buildNight } from './builders';
 
 /**
  * The fakes of one phone, with `scenario` already stored. A null `scenario` is a fresh install.
@@ -41,4 +45,13 @@ export async function readStoredDocument({ services }, document) {
 
 export async function readRewardTotals(phone) {
   return getRewardTotals(await readStoredDocument(phone, rewardIndexDocument));
+}
+
+/** Saves the wizard answers of `buildNight`, replacing any night of that date. */
+export function logNight({ context }, inputOverrides) {
+  return saveNight(context, { night: buildNight(inputOverrides), canReplace: true });
+}
+
+export async function completeActivities({ context }, kinds) {
+  for (const kind of kinds) await completeActivity(context, { kind });
 }

@@ -10,22 +10,28 @@ import { Surface } from '../layout/Surface';
 
 interface DuskCardProps {
   title: string;
-  message: string;
+  message?: string;
+  sceneHeight?: number;
   /** The next step, usually one button. */
   children?: ReactNode;
 }
 
-/** The illustrated card of an empty or failed state. */
-export function DuskCard({ title, message, children }: DuskCardProps): ReactNode {
+/** A card under the dusk illustration, for an invitation or an empty or failed state. */
+export function DuskCard({
+  title,
+  message,
+  sceneHeight = 180,
+  children,
+}: DuskCardProps): ReactNode {
   return (
     <Surface style={styles.card}>
-      <DuskScene height={180} groundColor={palette.card} />
+      <DuskScene height={sceneHeight} groundColor={palette.card} />
       <Column gap={space.lg} style={styles.body}>
         <Column gap={space.xs}>
           <AppText variant="heading" role="heading">
             {title}
           </AppText>
-          <AppText color={palette.textSecondary}>{message}</AppText>
+          {message && <AppText color={palette.textSecondary}>{message}</AppText>}
         </Column>
         {children}
       </Column>

@@ -1,10 +1,11 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { palette, sizes, space } from '@/constants/theme';
+
+import { BottomFade, TopGlow } from '../graphics/ScreenGradients';
 
 interface ScreenProps {
   children: ReactNode;
@@ -20,7 +21,6 @@ interface ScreenProps {
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
-const GLOW_HEIGHT = 340;
 /** Keeps a focused field and its error clear of a two-button footer. */
 const FOOTER_CLEARANCE = 150;
 
@@ -56,6 +56,7 @@ export function Screen(props: ScreenProps): ReactNode {
       ) : (
         children
       )}
+      {props.hasTabBar && isScrollable && <BottomFade height={bottomClearance} />}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset - space.md }} style={styles.footerBar}>
           <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
@@ -67,25 +68,8 @@ export function Screen(props: ScreenProps): ReactNode {
   );
 }
 
-function TopGlow({ color }: { color: string }): ReactNode {
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height={GLOW_HEIGHT} style={styles.glow} aria-hidden>
-      <Defs>
-        <RadialGradient id={gradientId} cx="50%" cy="0%" fx="50%" fy="0%" r="100%">
-          <Stop offset={0} stopColor={color} stopOpacity={0.2} />
-          <Stop offset={0.5} stopColor={color} stopOpacity={0.07} />
-          <Stop offset={1} stopColor={color} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.background },
-  glow: { position: 'absolute', top: 0, pointerEvents: 'none' },
   column: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

@@ -66,7 +66,7 @@ function DelayedCelebration({ celebration }: { celebration: Celebration }): Reac
           <AppText variant="hero">{celebration.level}</AppText>
         </Emblem>
         <AppText color={palette.textSecondary} isCentered>
-          You reached level {celebration.level}.{' '}
+          You reached level {celebration.level}.{'\n'}
           {isCapped
             ? 'That’s the top of the free plan. Quests, streaks and Stardust carry on.'
             : `The next one takes ${requiredXp} XP.`}

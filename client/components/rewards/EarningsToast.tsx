@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radius, sizes, space, withAlpha } from '@/constants/theme';
 import { useRewardTotals } from '@/hooks/useRewards';
@@ -9,13 +8,16 @@ import { playHaptic } from '../controls/haptics';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Entrance } from '../layout/Entrance';
+import { useBottomInset } from '../layout/Screen';
 
 const VISIBLE_MS = 2200;
+/** Keeps the toast above a two-button footer, and above a notice. */
+const FOOTER_CLEARANCE = 148;
 
 /** Announces new XP over whichever screen earned it, with the Stardust that came with it. */
 export function EarningsToast(): ReactNode {
   const { xp, stardust } = useRewardTotals();
-  const top = useSafeAreaInsets().top + space.sm;
+  const bottom = useBottomInset() + FOOTER_CLEARANCE;
   const [announced, setAnnounced] = useState({ xp, stardust });
   const gainedXp = xp - announced.xp;
   const gainedStardust = stardust - announced.stardust;
@@ -37,8 +39,8 @@ export function EarningsToast(): ReactNode {
 
   if (gainedXp <= 0) return null;
   return (
-    <View aria-hidden style={[styles.overlay, { top }]}>
-      <Entrance distance={-space.lg} style={styles.pill}>
+    <View aria-hidden style={[styles.overlay, { bottom }]}>
+      <Entrance style={styles.pill}>
         <Icon name="award" size={16} color={palette.coach} />
         <AppText variant="bodyBold">+{gainedXp} XP</AppText>
         {gainedStardust > 0 && (

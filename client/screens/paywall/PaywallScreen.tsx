@@ -6,11 +6,13 @@ import { OptionCard } from '@/components/controls/OptionCard';
 import { Footnote, PageHeading } from '@/components/display/Headings';
 import { Icon } from '@/components/display/Icon';
 import { Banner } from '@/components/feedback/Banner';
+import { DuskCard } from '@/components/feedback/DuskCard';
 import { LoadPlaceholder } from '@/components/feedback/LoadPlaceholder';
 import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
+import { Surface } from '@/components/layout/Surface';
 import { Emblem } from '@/components/rewards/Emblem';
 import { palette } from '@/constants/theme';
 import { usePlan } from '@/hooks/usePlan';
@@ -49,7 +51,9 @@ function SubscribedView(): ReactNode {
           <Icon name="sparkle" size={52} color={palette.stardust} />
         </Emblem>
         <PageHeading title="You have Premium" subtitle={subscriptionText ?? undefined} isCentered />
-        <PremiumFeatures />
+        <Surface>
+          <PremiumFeatures />
+        </Surface>
       </Entrance>
     </Screen>
   );
@@ -93,8 +97,9 @@ function OfferView(): ReactNode {
   return (
     <Screen header={HEADER} glowColor={palette.stardust} footer={footer}>
       <Entrance>
-        <PageHeading title="See your whole sleep story" />
-        <PremiumFeatures />
+        <DuskCard title="Your whole sleep story" sceneHeight={112}>
+          <PremiumFeatures />
+        </DuskCard>
         {!offers && !paywall.haveOffersFailed && <LoadPlaceholder load={{ status: 'loading' }} />}
         {paywall.haveOffersFailed && (
           <Banner

@@ -33,7 +33,9 @@ export function StreakCard({ week }: { week: WeekSummary }): ReactNode {
       <Row gap={space.md}>
         <IconTile icon="zap" size={52} />
         <Column gap={0} style={styles.text}>
-          <AppText variant="title">{week.streakLength}-day streak</AppText>
+          <AppText variant="title">
+            {week.streakLength > 0 ? `${week.streakLength}-day streak` : 'Start a streak'}
+          </AppText>
           <AppText variant="detail" color={palette.textSecondary}>
             {describeToday(week)}
           </AppText>

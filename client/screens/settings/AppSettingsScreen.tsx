@@ -5,6 +5,7 @@ import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 
+import { PrivacyRow } from './PrivacyRow';
 import { ProfileSection } from './ProfileSection';
 import { RemindersSection } from './RemindersSection';
 import { SubscriptionRow } from './SubscriptionRow';
@@ -16,6 +17,7 @@ export function AppSettingsScreen(): ReactNode {
         <SubscriptionRow />
         <ProfileSection />
         <RemindersSection />
+        <PrivacyRow />
         <Footnote>
           Duskwell is a sleep coach, not a medical device. Talk to a doctor about anything that
           worries you.

@@ -34,6 +34,8 @@ export const nightCountsDocument: StoredDocument<NightCounts> = {
   label: 'list of months',
   schema: z.record(z.string(), z.int().min(0)),
   defaultValue: {},
+  // Its values are array lengths, which are always valid.
+  validateUpdate: () => undefined,
   async recover(transaction) {
     for (const month of await listStoredMonths(transaction, nightCollection)) {
       await recountNights(transaction, month);

@@ -42,6 +42,10 @@ export function defineMonthlyCollection<Item extends DatedItem>(
       month,
       schema,
       defaultValue,
+      validateUpdate(items, nextItems) {
+        const validItems = new Set(items);
+        schema.parse(nextItems.filter((item) => !validItems.has(item)));
+      },
       recover: async (transaction) => recoverMonth?.(transaction, month),
     }),
   };

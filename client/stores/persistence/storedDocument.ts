@@ -11,6 +11,11 @@ export interface StoredDocument<Value> {
   schema: z.ZodType<Value>;
   /** The value of a document that has never been written. */
   defaultValue: Value;
+  /**
+   * Throws when `nextValue` is invalid. The default parses all of it with `schema`; a document
+   * that grows checks only what changed, so that a save does not get slower.
+   */
+  validateUpdate?(value: Value, nextValue: Value): void;
   /** Runs after an unreadable value was quarantined and replaced by `defaultValue`. */
   recover?: (transaction: Transaction) => Promise<void>;
 }

@@ -21,7 +21,6 @@ interface TransactionOptions {
 
 interface OpenTransaction {
   transaction: Transaction;
-  /** The entries to store. Throws when a written value does not match its schema. */
   serializeWrites: () => StorageEntry[];
   /** The documents that the cache must add or replace once the writes are stored. */
   values: DocumentCache;
@@ -31,7 +30,7 @@ export function beginTransaction(options: TransactionOptions): OpenTransaction {
   const { journal, manifest, cache, now } = options;
   const prefix = getKeyPrefix(manifest);
   const values: DocumentCache = {};
-  const writtenDocuments = new Map<string, StoredDocument<unknown>>();
+  const writtenKeys = new Set<string>();
   const quarantineEntries: StorageEntry[] = [];
   const transaction: Transaction = { read, update, listKeys };
 
@@ -53,31 +52,31 @@ export function beginTransaction(options: TransactionOptions): OpenTransaction {
     const value = await read(document);
     const nextValue = getNextValue(value);
     if (nextValue === value) return;
+    // This refuses a value that the next start-up would have to quarantine.
+    if (document.validateUpdate) document.validateUpdate(value, nextValue);
+    else document.schema.parse(nextValue);
     values[document.key] = nextValue;
-    writtenDocuments.set(document.key, document);
+    writtenKeys.add(document.key);
   }
 
   async function quarantine<Value>(document: StoredDocument<Value>, text: string): Promise<Value> {
     const { key, label, month } = document;
     quarantineEntries.push(createQuarantineEntry(key, text, now));
     values[key] = document.defaultValue;
-    writtenDocuments.set(key, document);
+    writtenKeys.add(key);
     await update(quarantineReportsDocument, (reports) => [...reports, { label, month }]);
     await document.recover?.(transaction);
     return read(document);
   }
 
   async function listKeys(): Promise<string[]> {
-    return [
-      ...new Set([...(await listDocumentKeys(journal, manifest)), ...writtenDocuments.keys()]),
-    ];
+    return [...new Set([...(await listDocumentKeys(journal, manifest)), ...writtenKeys])];
   }
 
   function serializeWrites(): StorageEntry[] {
-    // Parsing refuses a value that the next start-up would have to quarantine.
-    const entries = [...writtenDocuments].map(([key, { schema }]): StorageEntry => [
+    const entries = [...writtenKeys].map((key): StorageEntry => [
       prefix + key,
-      JSON.stringify(schema.parse(values[key])),
+      JSON.stringify(values[key]),
     ]);
     return [...quarantineEntries, ...entries];
   }

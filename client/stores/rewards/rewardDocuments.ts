@@ -21,6 +21,8 @@ export const rewardIndexDocument: StoredDocument<RewardIndex> = {
   label: 'reward totals',
   schema: rewardIndexSchema,
   defaultValue: EMPTY_REWARD_INDEX,
+  // Its totals are sums of events that were validated when they were written.
+  validateUpdate: () => undefined,
   async recover(transaction) {
     for (const month of await listStoredMonths(transaction, rewardCollection)) {
       const events = await transaction.read(rewardCollection.getMonthDocument(month));

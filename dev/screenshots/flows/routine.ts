@@ -8,6 +8,7 @@ export const flows: ScreenshotFlow[] = [
     time: EVENING,
     async run({ page, press, pick, capture, captureFullHeight, restart }) {
       await page.clock.install();
+      await restart(EVENING);
       await press(/^Readiness ring/);
       await capture('readiness-start');
       await press(/^Caffeine check-in/);
@@ -40,6 +41,8 @@ export const flows: ScreenshotFlow[] = [
       await capture('stretch-finished');
       await press('Done');
       await page.clock.runFor(3000);
+      await restart();
+      await press(/^Readiness ring/);
       await capture('readiness');
       await press('Back');
       await capture('dashboard-evening');

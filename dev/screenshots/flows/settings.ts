@@ -9,6 +9,9 @@ export const flows: ScreenshotFlow[] = [
       await press('Settings');
       await press('Wind-down');
       await captureFullHeight('settings-premium');
+      await press(/^Privacy/);
+      await captureFullHeight('privacy');
+      await press('Back');
       await press(/^About you/);
       await capture('edit-about');
       await press('Close');
