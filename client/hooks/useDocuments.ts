@@ -23,11 +23,14 @@ export function mapLoad<Value, Result>(
   return load.status === 'ready' ? { status: 'ready', value: transform(load.value) } : load;
 }
 
-/** Ready when both loads are. */
+/** Ready when both loads are. When both have failed, one retry repeats both. */
 export function combineLoads<First, Second>(
   first: Load<First>,
   second: Load<Second>,
 ): Load<[First, Second]> {
+  if (first.status === 'failed' && second.status === 'failed') {
+    return { status: 'failed', retry: () => [first, second].forEach((load) => load.retry()) };
+  }
   return first.status === 'ready' ? mapLoad(second, (value) => [first.value, value]) : first;
 }
 

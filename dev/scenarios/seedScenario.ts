@@ -48,7 +48,8 @@ export async function seedScenario(services: AppServices, scenario: Scenario): P
     bedtimeTarget,
     wakeTarget,
   });
-  await refreshEntitlement(context);
+  // As at start-up, an unreachable store leaves the user on the free plan.
+  await refreshEntitlement(context).catch(() => undefined);
 
   const today = getRoutineDay(services.clock.getCurrentTime());
   const dates = listDates(getTrailingRange(shiftDate(today, -endsDaysAgo), dayCount)).filter(
