@@ -9,6 +9,7 @@ import { unavailableBilling } from './services/billing/billing';
 import { systemClock } from './services/clock/clock';
 import { unavailableHealthSource } from './services/health/healthSource';
 import { getPhoneLocale } from './services/locale/phoneLocale';
+import { reloadOnTimeZoneChange } from './services/locale/reloadOnTimeZoneChange';
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
 import { systemShareSheet } from './services/sharing/systemShareSheet';
@@ -25,4 +26,5 @@ const services: AppServices = {
   healthSource: unavailableHealthSource,
 };
 
+reloadOnTimeZoneChange();
 registerRootComponent(() => createElement(App, { services }));

@@ -13,5 +13,4 @@ module.exports = {
   experiments,
   icon: `../${expo.icon}`,
   platforms: [...expo.platforms, 'web'],
-  web: { favicon: `../${expo.icon}` },
 };

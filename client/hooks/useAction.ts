@@ -19,6 +19,15 @@ export interface ActionState<Args extends unknown[]> {
   hasFailed: boolean;
 }
 
+async function runWithRetryNotice(
+  attempt: () => Promise<boolean>,
+  message?: string,
+): Promise<void> {
+  if ((await attempt()) || !message) return;
+  const onPress = (): void => void runWithRetryNotice(attempt, message);
+  showNotice({ message, action: { label: 'Try again', onPress } });
+}
+
 /** Binds a store action to the app context, and tracks its progress. */
 export function useAction<Args extends unknown[], Result>(
   action: (context: AppContext, ...args: Args) => Promise<Result>,
@@ -28,24 +37,21 @@ export function useAction<Args extends unknown[], Result>(
   const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   const isRunning = useRef(false);
 
-  function run(...args: Args): void {
-    if (isRunning.current) return;
+  /** Resolves to false when the action failed. */
+  async function attemptAction(args: Args): Promise<boolean> {
+    if (isRunning.current) return true;
     isRunning.current = true;
     setStatus('pending');
-    action(context, ...args).then(
-      (result) => {
-        isRunning.current = false;
-        setStatus('idle');
-        onSuccess?.(result);
-      },
-      (error: unknown) => {
-        isRunning.current = false;
-        setStatus('failed');
-        onFailure?.(error);
-        const retry = { label: 'Try again', onPress: () => run(...args) };
-        if (failureNotice) showNotice({ message: failureNotice, action: retry });
-      },
-    );
+    const [outcome] = await Promise.allSettled([action(context, ...args)]);
+    isRunning.current = false;
+    setStatus(outcome.status === 'fulfilled' ? 'idle' : 'failed');
+    if (outcome.status === 'fulfilled') onSuccess?.(outcome.value);
+    else onFailure?.(outcome.reason);
+    return outcome.status === 'fulfilled';
+  }
+
+  function run(...args: Args): void {
+    void runWithRetryNotice(() => attemptAction(args), failureNotice);
   }
 
   return { run, isPending: status === 'pending', hasFailed: status === 'failed' };

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showNotice } from '@/components/feedback/notices';
+import { getLastNightDate } from '@/domain/nights/lastNight';
 import type { ReminderKind } from '@/domain/routine/reminders';
-import { findTodaysNight } from '@/stores/nights/nightActions';
+import { findNight } from '@/stores/nights/findNight';
 import { reminderSettingsDocument, syncReminders } from '@/stores/reminders/reminders';
 
 import { useAppContext } from './useAppContext';
@@ -20,23 +21,26 @@ export function useReminders(): void {
   const permission = useEnvironment((environment) => environment.notificationPermission);
 
   useEffect(() => {
-    function sync(): void {
+    function applyReminders(): void {
       syncReminders(context, { bedtimeTarget, wakeTarget }, settings).catch(() =>
         showNotice({
           message: 'Your reminders couldn’t be updated.',
-          action: { label: 'Try again', onPress: sync },
+          action: { label: 'Try again', onPress: applyReminders },
         }),
       );
     }
-    if (permission !== null) sync();
+    if (permission !== null) applyReminders();
   }, [context, bedtimeTarget, wakeTarget, settings, permission]);
 
   const openReminder = useEffectEvent(async (kind: ReminderKind) => {
     if (kind === 'windDown') return navigation.navigate('Readiness');
+    const date = getLastNightDate(
+      { bedtimeTarget, wakeTarget },
+      context.services.clock.getCurrentTime(),
+    );
     // When the read fails, the wizard reports it.
-    const night = await findTodaysNight(context).catch(() => undefined);
-    if (night) navigation.navigate('MorningReview', { date: night.date });
-    else navigation.navigate('NightWizard');
+    const night = await findNight(context, date).catch(() => undefined);
+    navigation.navigate(night ? 'MorningReview' : 'NightWizard', { date });
   });
   useEffect(
     () => context.services.notifier.subscribeToTaps((kind) => void openReminder(kind)),

@@ -8,6 +8,7 @@ import { systemShareSheet } from '@/services/sharing/systemShareSheet';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { BrowserDateTimePicker } from '../browser/BrowserDateTimePicker';
+import { getBrowserLocale } from '../browser/browserLocale';
 import { createBrowserShareSheet } from '../browser/browserShareSheet';
 import { indexedDbStorage } from '../browser/indexedDbStorage';
 import type { DevSettingsStore } from '../fakes/devSettings';
@@ -22,7 +23,7 @@ export function createDevServices(settings: DevSettingsStore): FakeServices {
   return {
     ...createFakeServices(settings, deviceStorage),
     createId: randomUUID,
-    getLocale: getPhoneLocale,
+    getLocale: isBrowser ? getBrowserLocale : getPhoneLocale,
     shareSheet: isBrowser ? createBrowserShareSheet(settings) : systemShareSheet,
     DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
   };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SCENARIOS } from '@dev/scenarios/scenarios';
-import { launchApp, press, setAppState } from '@tests/support/phoneApp';
+import { advanceTime, launchApp, press, setAppState } from '@tests/support/phoneApp';
 
 const LAST_NIGHT = /^Mon,? 11 Jan, score/;
 const OLD_NIGHT = /^Mon,? 4 Jan, score/;
@@ -50,15 +50,26 @@ test('an edit shows in the review that it returns to', async () => {
 
 describe('deleting a night', () => {
   async function deleteLastNight() {
-    await openHistory();
+    const app = await openHistory();
     await press(/^Options for Mon,? 11 Jan/);
     await press('Delete night');
+    return app;
   }
 
   test('removes it from the list', async () => {
     await deleteLastNight();
 
     expect(screen.queryByLabelText(LAST_NIGHT)).not.toBeOnTheScreen();
+  });
+
+  test('offers a retry when the undo fails', async () => {
+    const app = await deleteLastNight();
+    app.settings.setState({ storageFault: 'writes' });
+
+    await press('Undo');
+    await advanceTime(1000);
+
+    expect(screen.getByText('The night couldn’t be put back.')).toBeOnTheScreen();
   });
 
   test('can be undone', async () => {

@@ -13,7 +13,9 @@ test('a corrupt month is reported by name', async () => {
 
   await app.restart();
 
-  expect(await screen.findByText(/couldn’t read your nights for January 2027/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/couldn’t read all of your nights for January 2027/),
+  ).toBeOnTheScreen();
 });
 
 test('a failed start-up can be restarted', async () => {

@@ -76,7 +76,7 @@ test('the earnings history lists what was earned', async () => {
   await launchApp({ scenario: { dayCount: 1 } });
   await press(/^Stardust: /);
 
-  await press('Earned');
+  await press('History');
 
   expect(await screen.findByLabelText(/^Scored 80 or more, .*\+5 Stardust$/)).toBeOnTheScreen();
 });

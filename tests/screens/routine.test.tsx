@@ -97,6 +97,7 @@ describe('check-ins write the habit log:', () => {
     await press(/^Stretch/);
     await press('Start');
     await advanceTime(120_000);
+    await press('Add today’s exercise');
     await press('Minutes of exercise: 30');
 
     await press('Save check-in');

@@ -46,7 +46,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator color={color} />
+        <ActivityIndicator color={color} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={color} size={isCompact ? 14 : 18} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { palette } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { ChoiceGroup } from './ChoiceGroup';
 import { FieldCard } from './FieldCard';
@@ -19,9 +20,11 @@ interface RatingFieldProps {
 export function RatingField(props: RatingFieldProps): ReactNode {
   const { label, ratingNames, value, onChange, color = palette.action } = props;
   const choices = ratingNames.map((_, index) => ({ value: index + 1, label: `${index + 1}` }));
-  const selectedName = value !== null && (
-    <AppText variant="detailBold" color={color} aria-live="polite">
-      {ratingNames[value - 1]}
+  const ratingName = value === null ? undefined : ratingNames[value - 1];
+  useChangeAnnouncement(ratingName);
+  const selectedName = ratingName && (
+    <AppText variant="detailBold" color={color}>
+      {ratingName}
     </AppText>
   );
   return (

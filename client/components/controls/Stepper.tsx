@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { clamp } from '@/domain/math';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { IconButton } from './IconButton';
 import { AppText } from '../display/AppText';
@@ -19,6 +20,7 @@ interface StepperProps {
 /** Adjusts a number from 0 to `maximum`. */
 export function Stepper(props: StepperProps): ReactNode {
   const { label, value, valueText, maximum, step = 1, onChange } = props;
+  useChangeAnnouncement(valueText);
   return (
     <Row isSpread>
       <IconButton
@@ -27,9 +29,7 @@ export function Stepper(props: StepperProps): ReactNode {
         isDisabled={value <= 0}
         onPress={() => onChange(clamp(value - step, 0, maximum))}
       />
-      <AppText variant="figure" aria-live="polite">
-        {valueText}
-      </AppText>
+      <AppText variant="figure">{valueText}</AppText>
       <IconButton
         icon="plus"
         label={`Increase ${label}`}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { palette, radius, sizes, space, textStyles } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { AppText } from '../display/AppText';
 import { Column } from '../layout/Stack';
@@ -13,6 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useChangeAnnouncement(error);
   return (
     <Column gap={space.sm}>
       <AppText variant="bodyBold" aria-hidden>

@@ -22,16 +22,16 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const pressure = useSharedValue(0);
+  const pressProgress = useSharedValue(0);
   const pressedStyle = useAnimatedStyle(() => ({
-    opacity: 1 - 0.2 * pressure.get(),
-    transform: [{ scale: 1 - 0.02 * pressure.get() }],
+    opacity: 1 - 0.2 * pressProgress.get(),
+    transform: [{ scale: 1 - 0.02 * pressProgress.get() }],
   }));
   return (
     <ScalingPressable
       role="button"
-      onPressIn={() => pressure.set(withTiming(1, { duration: motion.pressMs }))}
-      onPressOut={() => pressure.set(withTiming(0, { duration: motion.pressMs }))}
+      onPressIn={() => pressProgress.set(withTiming(1, { duration: motion.pressMs }))}
+      onPressOut={() => pressProgress.set(withTiming(0, { duration: motion.pressMs }))}
       onPress={() => {
         if (haptic) playHaptic(haptic);
         onPress();

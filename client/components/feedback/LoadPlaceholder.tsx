@@ -9,7 +9,13 @@ import { Banner } from './Banner';
 /** Stands in for content whose data is loading or could not be read. */
 export function LoadPlaceholder({ load }: { load: PendingLoad }): ReactNode {
   if (load.status === 'loading') {
-    return <ActivityIndicator aria-label="Loading" color={palette.action} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={palette.action}
+        style={styles.spinner}
+      />
+    );
   }
   return (
     <Banner

@@ -7,8 +7,9 @@ import { palette, radius, sizes, space } from '@/constants/theme';
 import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
 import { AppText } from '../display/AppText';
+import { Entrance } from '../layout/Entrance';
 import { useBottomInset } from '../layout/Screen';
-import { Column, Row } from '../layout/Stack';
+import { Column } from '../layout/Stack';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
@@ -26,7 +27,7 @@ export function showNotice(notice: Notice): void {
 
 function NoticeCard({ message: { message, action } }: { message: Notice }): ReactNode {
   return (
-    <Row style={styles.card}>
+    <Entrance style={styles.card}>
       <AppText variant="detail" style={styles.message}>
         {message}
       </AppText>
@@ -42,7 +43,7 @@ function NoticeCard({ message: { message, action } }: { message: Notice }): Reac
         </Column>
       )}
       <IconButton icon="x" label="Dismiss" isPlain onPress={() => hideMessage()} />
-    </Row>
+    </Entrance>
   );
 }
 
@@ -51,6 +52,8 @@ export function NoticeHost(): ReactNode {
   return (
     <FlashMessage
       position={{ bottom, left: space.lg, right: space.lg }}
+      // The end of a fade-out would also remove a notice that appeared during it.
+      animated={false}
       hideOnPress={false}
       MessageComponent={NoticeCard}
     />
@@ -59,6 +62,9 @@ export function NoticeHost(): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     paddingLeft: space.lg,
     padding: space.xs,
     borderRadius: radius.lg,

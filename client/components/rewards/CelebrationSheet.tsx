@@ -50,18 +50,18 @@ function DelayedCelebration({ celebration }: { celebration: Celebration }): Reac
     return () => clearTimeout(timeout);
   }, []);
 
-  function close(): void {
+  function closeSheet(): void {
     setIsOpen(false);
     if (celebration.kind === 'level') marking.run({ level: celebration.level });
     else marking.run({ milestoneDayCount: celebration.milestone.dayCount });
   }
 
   if (!isOpen) return null;
-  const footer = <ActionButton label="Keep going" onPress={close} />;
+  const footer = <ActionButton label="Keep going" onPress={closeSheet} />;
 
   if (celebration.kind === 'level') {
     return (
-      <Sheet title="Level up" onClose={close} footer={footer}>
+      <Sheet title="Level up" onClose={closeSheet} footer={footer}>
         <Emblem color={palette.coach}>
           <AppText variant="hero">{celebration.level}</AppText>
         </Emblem>
@@ -77,7 +77,7 @@ function DelayedCelebration({ celebration }: { celebration: Celebration }): Reac
 
   const { dayCount, stardust } = celebration.milestone;
   return (
-    <Sheet title={`${dayCount}-day streak`} onClose={close} footer={footer}>
+    <Sheet title={`${dayCount}-day streak`} onClose={closeSheet} footer={footer}>
       <Emblem color={palette.stardust}>
         <AppText variant="hero">{dayCount}</AppText>
       </Emblem>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { RewardEvent } from '@/domain/rewards/rewards';
+import { getDatedKey, type RewardEvent } from '@/domain/rewards/rewards';
 import { useAvailableDocuments, useDocument } from '@/hooks/useDocuments';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { rewardCollection, rewardIndexDocument } from '@/stores/rewards/rewardDocuments';
@@ -39,7 +39,7 @@ export function RewardHistory({ isListed, emptyMessage }: RewardHistoryProps): R
         <RowGroup>
           {events.slice(0, visibleCount).map((event) => (
             <ListRow
-              key={`${event.date}/${event.kind}/${event.subject}`}
+              key={getDatedKey(event)}
               {...describeReward(event)}
               subtitle={`${formatDate(event.date)} · ${formatRewardAmounts(event)}`}
             />

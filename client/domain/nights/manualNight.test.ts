@@ -61,6 +61,18 @@ describe('dates', () => {
 
     expect(night).toMatchObject({ bedAt: originalNight.bedAt, wakeAt: originalNight.wakeAt });
   });
+
+  test('editing the times in another zone keeps the offset where the user slept', () => {
+    const originalNight = buildNight();
+    setTimeZone('Asia/Tokyo');
+
+    const { night } = computeManualNight(buildNightInput({ wakeTime: '07:05' }), {
+      ...OPTIONS,
+      originalNight,
+    });
+
+    expect(night.wakeAt).toBe('2027-01-11T07:05:00+01:00');
+  });
 });
 
 describe('validation', () => {

@@ -1,7 +1,12 @@
 import type { Night } from './night';
 import { shiftDate, toLocalInstant, type CalendarDate } from '../time/calendarDate';
-import type { ClockTime } from '../time/clockTime';
-import { getRecordedDate, getRecordedTime, toTimestamp } from '../time/timestamp';
+import { getLocalClockTime, type ClockTime } from '../time/clockTime';
+import {
+  getRecordedDate,
+  getRecordedOffset,
+  getRecordedTime,
+  toTimestamp,
+} from '../time/timestamp';
 
 export interface SleepTimes {
   bedTime: ClockTime;
@@ -34,8 +39,8 @@ export function getSleepTimes({ bedAt, wakeAt }: SleepPeriod): DatedSleepTimes {
 }
 
 /**
- * Converts clock times to instants in the phone's zone. When `times` equal those of
- * `originalPeriod`, that period is kept, so editing a night after travel does not move it.
+ * Converts clock times to instants in the phone's zone. An edit of an `originalPeriod` from
+ * another zone keeps that zone's offsets, so that it does not move the night.
  */
 export function resolveSleepPeriod(
   times: DatedSleepTimes,
@@ -45,10 +50,20 @@ export function resolveSleepPeriod(
     return { bedAt: originalPeriod.bedAt, wakeAt: originalPeriod.wakeAt };
   }
   const bedDate = times.wakeTime > times.bedTime ? times.date : shiftDate(times.date, -1);
+  if (originalPeriod && isFromAnotherZone(originalPeriod)) {
+    return {
+      bedAt: `${bedDate}T${times.bedTime}:00${getRecordedOffset(originalPeriod.bedAt)}`,
+      wakeAt: `${times.date}T${times.wakeTime}:00${getRecordedOffset(originalPeriod.wakeAt)}`,
+    };
+  }
   return {
     bedAt: toTimestamp(toLocalInstant(bedDate, times.bedTime)),
     wakeAt: toTimestamp(toLocalInstant(times.date, times.wakeTime)),
   };
+}
+
+function isFromAnotherZone({ wakeAt }: SleepPeriod): boolean {
+  return getRecordedTime(wakeAt) !== getLocalClockTime(new Date(wakeAt));
 }
 
 function hasSameTimes(first: DatedSleepTimes, second: DatedSleepTimes): boolean {

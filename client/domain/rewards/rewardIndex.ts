@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Collectible } from './collectibles';
 import {
+  getDatedKey,
   getOneTimeKey,
   isOneTimeReward,
   STREAK_MILESTONES,
@@ -10,18 +11,27 @@ import {
 } from './rewards';
 import { getMonthKey } from '../time/calendarDate';
 
+/** More than two days can earn. */
+const LATEST_KEY_COUNT = 30;
+
 const rewardTotalsSchema = z.object({ xp: z.int(), levelXp: z.int(), stardust: z.int() });
 
 /** A summary of all reward events, so that the balance needs no old month. */
 export const rewardIndexSchema = z.object({
   totalsByMonth: z.record(z.string(), rewardTotalsSchema),
   oneTimeKeys: z.array(z.string()),
+  /** Keeps the latest rewards from being granted again when their month is unreadable. */
+  latestKeys: z.array(z.string()),
 });
 
 export type RewardTotals = z.infer<typeof rewardTotalsSchema>;
 export type RewardIndex = z.infer<typeof rewardIndexSchema>;
 
-export const EMPTY_REWARD_INDEX: RewardIndex = { totalsByMonth: {}, oneTimeKeys: [] };
+export const EMPTY_REWARD_INDEX: RewardIndex = {
+  totalsByMonth: {},
+  oneTimeKeys: [],
+  latestKeys: [],
+};
 
 export function sumRewards(amounts: RewardTotals[]): RewardTotals {
   const totals = { xp: 0, levelXp: 0, stardust: 0 };
@@ -45,7 +55,11 @@ export function addToRewardIndex(index: RewardIndex, events: RewardEvent[]): Rew
     totalsByMonth[month] = sumRewards(monthTotals ? [monthTotals, event] : [event]);
   }
   const newKeys = events.filter(isOneTimeReward).map(getOneTimeKey);
-  return { totalsByMonth, oneTimeKeys: [...index.oneTimeKeys, ...newKeys] };
+  return {
+    totalsByMonth,
+    oneTimeKeys: [...index.oneTimeKeys, ...newKeys],
+    latestKeys: [...index.latestKeys, ...events.map(getDatedKey)].slice(-LATEST_KEY_COUNT),
+  };
 }
 
 export function isCollectibleOwned(index: RewardIndex, { id, cost }: Collectible): boolean {

@@ -55,6 +55,10 @@ export function getOneTimeKey({ kind, subject }: Pick<Reward, 'kind' | 'subject'
   return `${kind}/${subject}`;
 }
 
+export function getDatedKey(reward: Reward): string {
+  return `${reward.date}/${getOneTimeKey(reward)}`;
+}
+
 export function containsReward(events: RewardEvent[], { date, kind, subject }: Reward): boolean {
   return events.some(
     (event) => event.date === date && event.kind === kind && event.subject === subject,

@@ -23,6 +23,8 @@ test.each([
   ['22:05', 'breathing'],
   ['22:40', 'screenOff'],
   ['00:30', 'lightsOff'],
+  ['03:59', 'lightsOff'],
+  ['04:00', 'caffeine'],
 ])('up next at %s is %s', (time, expectedKind) => {
   expect(findNextActivity(buildDay(), SCHEDULE, time).kind).toBe(expectedKind);
 });

@@ -1,13 +1,19 @@
 import type { ActivityKind } from './activities';
 import { isActivityDone, type RoutineDay } from './routineDay';
-import type { TargetSchedule } from '../profile/profile';
-import { getForwardDistance, shiftClockTime, type ClockTime } from '../time/clockTime';
+import { getScheduledMinutes, type TargetSchedule } from '../profile/profile';
+import { ROUTINE_DAY_START_HOUR } from '../time/calendarDate';
+import {
+  getForwardDistance,
+  MINUTES_PER_HOUR,
+  toClockTime,
+  shiftClockTime,
+  type ClockTime,
+} from '../time/clockTime';
 
 /** Minutes before bedtime. */
 const PLAN_LEAD_MIN = { lastCaffeine: 540, windDown: 60, screensOff: 30, bedtime: 0 };
 
-/** For this long after the target bedtime, the user counts as late for it. */
-const LATE_BEDTIME_WINDOW_MIN = 180;
+const MIN_LATE_WINDOW_MIN = 180;
 
 /** When each activity becomes due, in minutes before bedtime, earliest first. */
 const ACTIVITY_SCHEDULE: { kind: ActivityKind; leadMin: number }[] = [
@@ -38,10 +44,18 @@ export function computeEveningPlan(bedtime: ClockTime): EveningPlan {
   };
 }
 
-/** Zero or negative from the target bedtime until three hours after it. */
+/** How long the user counts as late for bed: at least until a routine day that ends overnight. */
+function getLateWindowMinutes(schedule: TargetSchedule): number {
+  const dayEnd = toClockTime(ROUTINE_DAY_START_HOUR * MINUTES_PER_HOUR);
+  const minutesUntilDayEnd = getForwardDistance(schedule.bedtimeTarget, dayEnd);
+  const endsOvernight = minutesUntilDayEnd < getScheduledMinutes(schedule);
+  return Math.max(MIN_LATE_WINDOW_MIN, endsOvernight ? minutesUntilDayEnd : 0);
+}
+
+/** Zero or negative while the user is late for bed. */
 export function getMinutesUntilBedtime(schedule: TargetSchedule, time: ClockTime): number {
   const minutesSinceBedtime = getForwardDistance(schedule.bedtimeTarget, time);
-  if (minutesSinceBedtime <= LATE_BEDTIME_WINDOW_MIN) return -minutesSinceBedtime;
+  if (minutesSinceBedtime < getLateWindowMinutes(schedule)) return -minutesSinceBedtime;
   return getForwardDistance(time, schedule.bedtimeTarget);
 }
 

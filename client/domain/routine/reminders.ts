@@ -22,7 +22,7 @@ export function listReminders(schedule: TargetSchedule): Reminder[] {
       kind: 'windDown',
       time: computeEveningPlan(schedule.bedtimeTarget).windDown,
       title: 'Time to wind down',
-      body: 'Bedtime is an hour away. A few small steps close your ring.',
+      body: 'Bedtime is getting close. A few small steps close your ring.',
     },
     {
       kind: 'morningLog',

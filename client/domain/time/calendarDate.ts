@@ -20,7 +20,7 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
-const ROUTINE_DAY_START_HOUR = 4;
+export const ROUTINE_DAY_START_HOUR = 4;
 
 export function toCalendarDate(instant: Date): CalendarDate {
   return formatISO(instant, { representation: 'date' });

@@ -26,3 +26,8 @@ export function getRecordedTime(timestamp: Timestamp): ClockTime {
 export function getElapsedMinutes(start: Timestamp, end: Timestamp): number {
   return differenceInMinutes(end, start);
 }
+
+/** `Z` or `±HH:mm`. */
+export function getRecordedOffset(timestamp: Timestamp): string {
+  return timestamp.endsWith('Z') ? 'Z' : timestamp.slice(-6);
+}

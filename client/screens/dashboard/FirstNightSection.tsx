@@ -6,7 +6,7 @@ import { SectionHeading } from '@/components/display/Headings';
 import { DuskCard } from '@/components/feedback/DuskCard';
 import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
-import { ActivityRow } from '@/components/routine/ActivityRow';
+import { RoutineActivityItem } from '@/components/routine/RoutineActivityItem';
 import { ARC_KINDS, type ActivityKind } from '@/domain/routine/activities';
 import { countClosedArcs } from '@/domain/routine/ring';
 import type { RoutineDay } from '@/domain/routine/routineDay';
@@ -37,8 +37,8 @@ export function FirstNightSection({
         detail={`${countClosedArcs(day)} of ${ARC_KINDS.length} arcs`}
       />
       <RowGroup>
-        <ActivityRow kind="breathing" day={day} onOpen={onOpenActivity} />
-        <ActivityRow kind="bedtimePlan" day={day} onOpen={onOpenActivity} />
+        <RoutineActivityItem kind="breathing" day={day} onOpen={onOpenActivity} />
+        <RoutineActivityItem kind="bedtimePlan" day={day} onOpen={onOpenActivity} />
         <ListRow
           icon="target"
           title="Readiness ring"

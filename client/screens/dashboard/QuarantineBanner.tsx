@@ -21,7 +21,7 @@ export function QuarantineBanner(): ReactNode {
     <Banner
       tone="warning"
       title="Some saved data is damaged"
-      message={`Duskwell couldn’t read ${descriptions.join(' and ')}. The damaged copy is set aside, not deleted. Everything else is intact.`}
+      message={`Duskwell couldn’t read all of ${descriptions.join(' and ')}. The damaged copy is set aside, not deleted. Everything else is intact.`}
       action={{ label: 'Got it', onPress: acknowledgement.run }}
     />
   );

@@ -18,7 +18,7 @@ import { useIncreaseEffect } from '@/hooks/useIncreaseEffect';
 import { useRewardTotals } from '@/hooks/useRewards';
 import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 
-const FLIGHT_MS = 1100;
+const ANIMATION_DURATION_MS = 1100;
 const COUNT_STEP_MS = 130;
 
 /** Where each spark starts, relative to the badge. */
@@ -49,10 +49,13 @@ export function StardustBadge({ onPress }: { onPress: () => void }): ReactNode {
   const { stardust } = useRewardTotals();
   const balance = useValueWhileFocused(stardust);
   const count = useCountUp(balance);
-  const flight = useSharedValue(0);
+  const animationProgress = useSharedValue(0);
   useIncreaseEffect(balance, () => {
-    flight.set(
-      withSequence(withTiming(0, { duration: 0 }), withTiming(1, { duration: FLIGHT_MS })),
+    animationProgress.set(
+      withSequence(
+        withTiming(0, { duration: 0 }),
+        withTiming(1, { duration: ANIMATION_DURATION_MS }),
+      ),
     );
   });
 
@@ -70,7 +73,12 @@ export function StardustBadge({ onPress }: { onPress: () => void }): ReactNode {
         </AppText>
       </View>
       {SPARK_ORIGINS.map((origin, index) => (
-        <Spark key={index} origin={origin} startFraction={index * 0.08} flight={flight} />
+        <Spark
+          key={index}
+          origin={origin}
+          startFraction={index * 0.08}
+          animationProgress={animationProgress}
+        />
       ))}
     </Touchable>
   );
@@ -78,15 +86,15 @@ export function StardustBadge({ onPress }: { onPress: () => void }): ReactNode {
 
 interface SparkProps {
   origin: { x: number; y: number };
-  /** The point of `flight` at which this spark leaves. */
+  /** The point of `animationProgress` at which this spark leaves. */
   startFraction: number;
-  flight: SharedValue<number>;
+  animationProgress: SharedValue<number>;
 }
 
-function Spark({ origin, startFraction, flight }: SparkProps): ReactNode {
-  const flightStyle = useAnimatedStyle(() => {
+function Spark({ origin, startFraction, animationProgress }: SparkProps): ReactNode {
+  const sparkStyle = useAnimatedStyle(() => {
     const progress = interpolate(
-      flight.get(),
+      animationProgress.get(),
       [startFraction, startFraction + 0.65],
       [0, 1],
       'clamp',
@@ -101,7 +109,7 @@ function Spark({ origin, startFraction, flight }: SparkProps): ReactNode {
     };
   });
   return (
-    <Animated.View style={[styles.spark, flightStyle]}>
+    <Animated.View style={[styles.spark, sparkStyle]}>
       <Icon name="sparkle" size={16} color={palette.stardust} />
     </Animated.View>
   );

@@ -28,7 +28,7 @@ export function StardustTooltip(): ReactNode {
         <AppText variant="detailBold" color={palette.onAccent}>
           Your first Stardust.
         </AppText>{' '}
-        Good nights, quests and battle wins earn more. Spend it on ring skins and card frames.
+        High scores, quests and battle wins earn more. Spend it on ring skins and card frames.
       </AppText>
       <Row gap={space.xl}>
         <TextButton

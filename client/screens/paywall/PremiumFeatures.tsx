@@ -9,7 +9,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { PLAN_LIMITS } from '@shared/plans';
 
 const FEATURES: { icon: IconName; text: string }[] = [
-  { icon: 'message-circle', text: 'Unlimited coach' },
+  { icon: 'message-circle', text: 'Unlimited cloud AI' },
   { icon: 'list', text: 'Full history' },
   { icon: 'trending-up', text: 'Long-term trends' },
   { icon: 'star', text: 'Archetype traits' },

@@ -22,7 +22,7 @@ interface GuidedScreenProps {
   /** The action that ran when `timer` finished. */
   completion: ActionState<[ActivityCompletion]>;
   finishedText: { title: string; subtitle: string };
-  /** Shown below the main button before the start and after the end. */
+  /** Shown above the main button before the start and after the end. */
   secondaryAction?: ReactNode;
   /** Shown until `timer` finishes. */
   children: ReactNode;
@@ -53,10 +53,10 @@ export function GuidedScreen(props: GuidedScreenProps): ReactNode {
       header={<NavigationBar title={title} exit="close" />}
       glowColor={color}
       footer={
-        <>
-          {buttons[timer.status]}
+        <Column gap={space.sm}>
           {!isInProgress && secondaryAction}
-        </>
+          {buttons[timer.status]}
+        </Column>
       }
     >
       <Column isCentered gap={space.xl} style={styles.stage}>

@@ -10,8 +10,8 @@ import { NavigationBar } from '@/components/layout/NavigationBar';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { ActivityRow } from '@/components/routine/ActivityRow';
 import { ReadinessRing } from '@/components/routine/ReadinessRing';
+import { RoutineActivityItem } from '@/components/routine/RoutineActivityItem';
 import { ARC_NAMES } from '@/components/routine/routineText';
 import { RING_SKINS } from '@/constants/cosmetics';
 import { palette, space } from '@/constants/theme';
@@ -80,7 +80,12 @@ function ReadinessContent({ day }: { day: RoutineDay }): ReactNode {
             </Row>
             <RowGroup>
               {listArcActivities(kind).map((activity) => (
-                <ActivityRow key={activity} kind={activity} day={day} onOpen={openActivity} />
+                <RoutineActivityItem
+                  key={activity}
+                  kind={activity}
+                  day={day}
+                  onOpen={openActivity}
+                />
               ))}
             </RowGroup>
           </Entrance>

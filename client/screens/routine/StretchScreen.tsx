@@ -17,21 +17,24 @@ import { GuidedScreen } from './GuidedScreen';
 import { STRETCH_MOVES, type StretchMove } from './stretchMoves';
 
 const MAX_FIGURE_SIZE = 270;
-const FINISHED_TEXT = { title: 'All loosened up', subtitle: 'Come up slowly.' };
+const FINISHED_TEXT = {
+  title: 'All loosened up',
+  subtitle: 'Add today’s exercise to see how it goes with your sleep.',
+};
 
 export function StretchScreen(): ReactNode {
   const load = useRoutineDay();
   const doneDay =
     load.status === 'ready' && isActivityDone(load.value, 'stretch') ? load.value : null;
   const [isCheckInOpen, setIsCheckInOpen] = useState(false);
-  const completion = useActivityCompletion(() => setIsCheckInOpen(true));
+  const completion = useActivityCompletion();
   const timer = useGuidedTimer(STRETCH_MOVES, () => completion.run({ kind: 'stretch' }));
   const { status, position } = timer;
 
   const checkInButton = doneDay && (
     <ActionButton
       label={doneDay.exerciseMin === null ? 'Add today’s exercise' : 'Change today’s exercise'}
-      variant="plain"
+      variant="secondary"
       onPress={() => setIsCheckInOpen(true)}
     />
   );

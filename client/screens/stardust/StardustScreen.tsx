@@ -31,7 +31,7 @@ type Section = Collectible['kind'] | 'history';
 const SECTIONS: Choice<Section>[] = [
   { value: 'ringSkin', label: 'Ring skins' },
   { value: 'cardFrame', label: 'Card frames' },
-  { value: 'history', label: 'Earned' },
+  { value: 'history', label: 'History' },
 ];
 
 const SKY = { width: 340, height: 124 };
@@ -53,7 +53,7 @@ export function StardustScreen(): ReactNode {
         {section === 'history' ? (
           <RewardHistory
             isListed={({ stardust }) => stardust !== 0}
-            emptyMessage="Log a good night or finish a quest to earn your first Stardust."
+            emptyMessage="Log a night or finish a quest to earn your first Stardust."
           />
         ) : (
           <View style={styles.grid}>

@@ -115,6 +115,25 @@ describe('damaged data', () => {
     });
   });
 
+  test('one invalid night loses no other night of its month', async () => {
+    const phone = await createTestPhone({ scenario: SCENARIOS.thirtyNights });
+    const key = 'duskwell/1/nights/2027-01';
+    phone.storage.entries.set(
+      key,
+      phone.storage.entries.get(key).replace(/"score":\d+/, '"score":101'),
+    );
+
+    expect(await readMonth(phone)).toHaveLength(10);
+  });
+
+  test('a corrupt reward month does not pay today’s rewards again', async () => {
+    const phone = await createDamagedPhone('rewards/2027-01');
+
+    await logNight({ context: await startHeadlessApp(phone.services) });
+
+    expect(await readRewardTotals(phone)).toEqual(phone.totalsBefore);
+  });
+
   test('a corrupt month accepts new nights', async () => {
     const phone = await createDamagedPhone('nights/2027-01');
 

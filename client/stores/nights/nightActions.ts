@@ -1,7 +1,7 @@
 import type { Brief } from '@/domain/brief/brief';
 import type { Night } from '@/domain/nights/night';
 import { listNightRewards } from '@/domain/rewards/rewards';
-import { toCalendarDate, type CalendarDate } from '@/domain/time/calendarDate';
+import type { CalendarDate } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
 import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
@@ -73,9 +73,4 @@ export function restoreNight(
     await advanceQuestsAndStreak(transaction, services.clock.getCurrentTime());
     return true;
   });
-}
-
-export function findTodaysNight({ database, services }: AppContext): Promise<Night | undefined> {
-  const today = toCalendarDate(services.clock.getCurrentTime());
-  return database.runTransaction((transaction) => readItem(transaction, nightCollection, today));
 }

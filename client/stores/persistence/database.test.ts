@@ -138,6 +138,15 @@ describe('an unreadable value', () => {
     expect(storage.entries.get('duskwell/1/first')).toBe('{"cut');
   });
 
+  test('in the manifest is set aside, and the data still loads', async () => {
+    const storage = createMemoryStorage();
+    await (await open(storage)).replaceAll({ first: 4, second: 5 });
+    storage.entries.set('duskwell/manifest', '{"cut');
+
+    expect(await readBothAfterRestart(storage)).toEqual([4, 5]);
+    expect([...storage.entries.values()]).toContain('{"cut');
+  });
+
   test('in the journal is set aside, and the data still loads', async () => {
     const storage = await createStorageWithBoth(1);
     storage.entries.set('duskwell/journal', '[["cut');

@@ -34,7 +34,7 @@ export async function openDatabase(
   migrations: Migration[] = MIGRATIONS,
 ): Promise<Database> {
   const formatVersion = getFormatVersion(migrations);
-  const storedManifest = await readManifest(storage, formatVersion);
+  const storedManifest = await readManifest(storage, formatVersion, clock.getCurrentTime());
   const journal = await openJournal(storage, clock.getCurrentTime());
   const manifest =
     storedManifest && storedManifest.formatVersion < formatVersion

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import type { KeyValueStorage, StorageEntry } from '@/services/storage/keyValueStorage';
 
 import type { Journal } from './journal';
-import { createManifestEntry, getKeyPrefix, MANIFEST_KEY, type Manifest } from './manifest';
+import {
+  createManifestEntry,
+  getKeyPrefix,
+  MANIFEST_KEY,
+  parseGeneration,
+  type Manifest,
+} from './manifest';
 import {
   getFormatVersion,
   migrateDocuments,
@@ -13,7 +19,6 @@ import {
 import { parseStoredValue } from './parseStoredValue';
 
 const APP_KEY_PREFIX = 'duskwell/';
-const GENERATION_KEY_PATTERN = /^duskwell\/\d+\//;
 
 export async function listDocumentKeys(journal: Journal, manifest: Manifest): Promise<string[]> {
   const prefix = getKeyPrefix(manifest);
@@ -74,7 +79,7 @@ async function removeOtherGenerations(storage: KeyValueStorage, manifest: Manife
   const keys = await storage.getAllKeys();
   const prefix = getKeyPrefix(manifest);
   const obsoleteKeys = keys.filter(
-    (key) => GENERATION_KEY_PATTERN.test(key) && !key.startsWith(prefix),
+    (key) => parseGeneration(key) !== null && !key.startsWith(prefix),
   );
   if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys);
 }

@@ -9,6 +9,7 @@ import {
   type MonthKey,
 } from '@/domain/time/calendarDate';
 
+import { parseStoredValue } from './parseStoredValue';
 import type { StoredDocument, Transaction } from './storedDocument';
 
 export interface DatedItem {
@@ -46,6 +47,10 @@ export function defineMonthlyCollection<Item extends DatedItem>(
         const validItems = new Set(items);
         schema.parse(nextItems.filter((item) => !validItems.has(item)));
       },
+      salvage: (text) =>
+        (parseStoredValue(text, z.array(z.unknown())) ?? []).flatMap(
+          (item) => itemSchema.safeParse(item).data ?? [],
+        ),
       recover: async (transaction) => recoverMonth?.(transaction, month),
     }),
   };

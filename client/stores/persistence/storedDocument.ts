@@ -16,7 +16,9 @@ export interface StoredDocument<Value> {
    * that grows checks only what changed, so that a save does not get slower.
    */
   validateUpdate?(value: Value, nextValue: Value): void;
-  /** Runs after an unreadable value was quarantined and replaced by `defaultValue`. */
+  /** The valid part of an invalid value. The default is `defaultValue`. */
+  salvage?: (text: string) => Value;
+  /** Runs after an unreadable value was quarantined and replaced. */
   recover?: (transaction: Transaction) => Promise<void>;
 }
 

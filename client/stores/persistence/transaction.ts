@@ -62,7 +62,7 @@ export function beginTransaction(options: TransactionOptions): OpenTransaction {
   async function quarantine<Value>(document: StoredDocument<Value>, text: string): Promise<Value> {
     const { key, label, month } = document;
     quarantineEntries.push(createQuarantineEntry(key, text, now));
-    values[key] = document.defaultValue;
+    values[key] = document.salvage?.(text) ?? document.defaultValue;
     writtenKeys.add(key);
     await update(quarantineReportsDocument, (reports) => [...reports, { label, month }]);
     await document.recover?.(transaction);

@@ -2,6 +2,7 @@ import { computeLevelXpGain } from '@/domain/rewards/levels';
 import { addToRewardIndex, getRewardTotals } from '@/domain/rewards/rewardIndex';
 import {
   containsReward,
+  getDatedKey,
   getOneTimeKey,
   isOneTimeReward,
   type Reward,
@@ -25,7 +26,8 @@ export async function grantRewards(
     const monthDocument = rewardCollection.getMonthDocument(getMonthKey(reward.date));
     const isGranted = isOneTimeReward(reward)
       ? index.oneTimeKeys.includes(getOneTimeKey(reward))
-      : containsReward(await transaction.read(monthDocument), reward);
+      : index.latestKeys.includes(getDatedKey(reward)) ||
+        containsReward(await transaction.read(monthDocument), reward);
     if (isGranted) continue;
 
     const levelXp = computeLevelXpGain(reward.xp, getRewardTotals(index).levelXp, plan);

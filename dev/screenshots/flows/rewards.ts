@@ -17,7 +17,7 @@ export const flows: ScreenshotFlow[] = [
       await press(/^Forge Ember/);
       await capture('forge-confirmation');
       await press('Forge and equip');
-      await press('Earned');
+      await press('History');
       await capture('stardust-history');
       await press('How to earn Stardust');
       await capture('stardust-guide');
@@ -75,7 +75,7 @@ export const flows: ScreenshotFlow[] = [
       await press('Edit night');
       await press('Close');
       await press('Close');
-      await capture('stardust-flight');
+      await capture('stardust-animation');
     },
   },
   {

@@ -35,10 +35,11 @@ export const flows: ScreenshotFlow[] = [
         await capture(`stretch-move-${moveNumber}`);
       }
       await page.clock.runFor(24_000);
+      await capture('stretch-finished');
+      await press('Add today’s exercise');
       await press('Minutes of exercise: 30');
       await capture('exercise');
       await press('Save check-in');
-      await capture('stretch-finished');
       await press('Done');
       await page.clock.runFor(3000);
       await restart();

@@ -16,7 +16,7 @@ import { Badge } from '../display/Badge';
 import { CheckMark } from '../display/CheckMark';
 import { ListRow } from '../layout/ListRow';
 
-interface ActivityRowProps {
+interface RoutineActivityItemProps {
   kind: ActivityKind;
   day: RoutineDay;
   onOpen: (kind: ActivityKind) => void;
@@ -24,7 +24,7 @@ interface ActivityRowProps {
 
 /** Null when the activity has no answer to show. */
 function describeAnswers(
-  { kind, day }: ActivityRowProps,
+  { kind, day }: RoutineActivityItemProps,
   bedtimeTarget: ClockTime,
   { formatTime }: DateFormatter,
 ): string | null {
@@ -41,7 +41,7 @@ function describeAnswers(
   return kind === 'bedtimePlan' ? `Aiming for ${formatTime(bedtimeTarget)}` : null;
 }
 
-export function ActivityRow(props: ActivityRowProps): ReactNode {
+export function RoutineActivityItem(props: RoutineActivityItemProps): ReactNode {
   const { kind, day, onOpen } = props;
   const formatter = useFormatter();
   const { bedtimeTarget } = useProfile();
