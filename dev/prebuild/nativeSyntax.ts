@@ -16,7 +16,7 @@ export async function createSyntaxChecker(
   language: NativeLanguage,
 ): Promise<(source: string) => number[]> {
   // V8's optimizing compiler runs out of memory on the Swift grammar in Node 24.
-  setFlagsFromString('--liftoff-only');
+  setFlagsFromString('--no-wasm-dynamic-tiering --no-wasm-tier-up');
   await Parser.init();
   const grammarPath = require.resolve(`tree-sitter-wasms/out/tree-sitter-${language}.wasm`);
   const parser = new Parser().setLanguage(await Language.load(grammarPath));
