@@ -20,7 +20,7 @@ const REPORT_ROWS: Record<WatchReport, RowContent> = {
   connected: {
     color: palette.success,
     title: `${watchName} connected`,
-    subtitle: 'Your score, arcs and breathing are on your wrist.',
+    subtitle: 'See your score and wind down on it.',
   },
   outOfRange: {
     color: palette.stardust,
@@ -45,7 +45,7 @@ const REPORT_ROWS: Record<WatchReport, RowContent> = {
   unsupported: {
     color: palette.textSecondary,
     title: 'Watch app unavailable',
-    subtitle: 'This version of Duskwell can’t connect to a watch.',
+    subtitle: 'This version can’t connect to a watch.',
   },
 };
 
