@@ -12,6 +12,7 @@ import { getPhoneLocale } from './services/locale/phoneLocale';
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
 import { systemShareSheet } from './services/sharing/systemShareSheet';
+import { createSystemWatchConnection } from './services/watch/systemWatchConnection';
 
 const services: AppServices = {
   storage: AsyncStorage,
@@ -23,6 +24,7 @@ const services: AppServices = {
   notifier: localNotifier,
   billing: unavailableBilling,
   healthSource: unavailableHealthSource,
+  watch: createSystemWatchConnection(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -9,6 +9,7 @@ import { EarningsToast } from '@/components/rewards/EarningsToast';
 import { palette } from '@/constants/theme';
 import { useDocument } from '@/hooks/useDocuments';
 import { useEnvironmentSync } from '@/hooks/useEnvironmentSync';
+import { useWatchSync } from '@/hooks/useWatch';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { SetupScreen } from '@/screens/onboarding/SetupScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
@@ -60,6 +61,7 @@ const TASK_OPTIONS: NativeStackNavigationOptions = {
 export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const hasProfile = useDocument(profileDocument) !== null;
   useEnvironmentSync();
+  useWatchSync();
 
   return (
     <NavigationContainer

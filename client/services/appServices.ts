@@ -7,6 +7,7 @@ import type { Notifier } from './notifier/notifier';
 import type { DateTimePicker } from './picker/dateTimePicker';
 import type { ShareSheet } from './sharing/shareSheet';
 import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { WatchConnection } from './watch/watchConnection';
 
 /** Everything outside the app's own code. An entry point creates these and passes them to `App`. */
 export interface AppServices {
@@ -19,4 +20,5 @@ export interface AppServices {
   notifier: Notifier;
   billing: Billing;
   healthSource: HealthSource;
+  watch: WatchConnection;
 }

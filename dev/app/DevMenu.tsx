@@ -8,6 +8,7 @@ import { ChoiceGroup } from '@/components/controls/ChoiceGroup';
 import { FieldCard } from '@/components/controls/FieldCard';
 import { Sheet } from '@/components/layout/Sheet';
 import { reminderKindSchema } from '@/domain/routine/reminders';
+import { watchActivitySchema } from '@/domain/watch/contract';
 
 import { devControls } from './devControls';
 import type { DevSettings } from '../fakes/devSettings';
@@ -94,6 +95,12 @@ export function DevMenu({ onClose }: { onClose: () => void }): ReactNode {
             () => services.notifier.simulateTap(kind),
           ]),
           `Scheduled: ${scheduled.map(({ kind, time }) => `${kind} ${time}`).join(', ') || 'none'}`,
+        )}
+        {renderSetting('watchStatus', ['noWatch', 'appNotInstalled', 'outOfRange', 'connected'])}
+        {renderCommands(
+          'Do on the watch',
+          watchActivitySchema.options.map((kind) => [kind, () => services.watch.sendCommand(kind)]),
+          'Set watchStatus to connected first.',
         )}
         {renderCommands('App', [
           ['Restart', () => restart()],

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Entitlement } from '@/services/billing/billing';
 import type { HealthAccess } from '@/services/health/healthSource';
 import type { NotificationPermission } from '@/services/notifier/notifier';
+import type { WatchStatus } from '@/services/watch/watchConnection';
 
 /** The state of the simulated world outside the app. The dev menu and the tests change it. */
 export interface DevSettings {
@@ -19,6 +20,8 @@ export interface DevSettings {
   notificationAnswer: 'granted' | 'denied';
   healthAccess: HealthAccess;
   shareBehavior: 'succeed' | 'fail';
+  /** `failing` rejects the calls to the watch. */
+  watchStatus: WatchStatus | 'failing';
 }
 
 export type DevSettingsStore = StoreApi<DevSettings>;
@@ -34,6 +37,7 @@ export function createDevSettings(overrides: Partial<DevSettings> = {}): DevSett
     notificationAnswer: 'granted',
     healthAccess: 'granted',
     shareBehavior: 'succeed',
+    watchStatus: 'noWatch',
     ...overrides,
   }));
 }

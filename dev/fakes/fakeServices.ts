@@ -7,11 +7,13 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeHealthSource } from './fakeHealthSource';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakeShareSheet } from './fakeShareSheet';
+import { createFakeWatch, type FakeWatch } from './fakeWatch';
 import { createFaultyStorage } from './faultyStorage';
 
 export interface FakeServices extends AppServices {
   clock: AdjustableClock;
   notifier: FakeNotifier;
+  watch: FakeWatch;
 }
 
 /** Services that run on Node alone. The dev entry replaces those that a phone can provide. */
@@ -33,5 +35,6 @@ export function createFakeServices(
     notifier: createFakeNotifier(settings),
     billing: createFakeBilling(settings, clock),
     healthSource: createFakeHealthSource(settings),
+    watch: createFakeWatch(settings, clock),
   };
 }

@@ -9,6 +9,7 @@ import { PrivacyRow } from './PrivacyRow';
 import { ProfileSection } from './ProfileSection';
 import { RemindersSection } from './RemindersSection';
 import { SubscriptionRow } from './SubscriptionRow';
+import { WatchSection } from './WatchSection';
 
 export function AppSettingsScreen(): ReactNode {
   return (
@@ -17,6 +18,7 @@ export function AppSettingsScreen(): ReactNode {
         <SubscriptionRow />
         <ProfileSection />
         <RemindersSection />
+        <WatchSection />
         <PrivacyRow />
         <Footnote>
           Duskwell is a sleep coach, not a medical device. Talk to a doctor about anything that
