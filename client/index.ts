@@ -13,6 +13,7 @@ import { reloadOnTimeZoneChange } from './services/locale/reloadOnTimeZoneChange
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
 import { systemShareSheet } from './services/sharing/systemShareSheet';
+import { createSystemWatchConnection } from './services/watch/systemWatchConnection';
 
 const services: AppServices = {
   storage: AsyncStorage,
@@ -24,6 +25,7 @@ const services: AppServices = {
   notifier: localNotifier,
   billing: unavailableBilling,
   healthSource: unavailableHealthSource,
+  watch: createSystemWatchConnection(),
 };
 
 reloadOnTimeZoneChange();
