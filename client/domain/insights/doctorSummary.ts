@@ -33,7 +33,9 @@ function formatOverview(nights: Night[], formatter: DateFormatter): string | nul
   const summary = summarizeLatestNights(nights);
   if (!summary) return null;
   const facts = describeSummary(summary, formatter);
-  const heading = `Latest ${formatCount(summary.nightCount, 'logged night')}`;
+  const { startDate, endDate } = summary.range;
+  const dates = [...new Set([startDate, endDate])].map(formatter.formatLongDate).join(' to ');
+  const heading = `Latest ${formatCount(summary.nightCount, 'logged night')}, ${dates}`;
   return [heading, facts.bedtime, facts.sleep, facts.efficiency, facts.awakenings].join('\n');
 }
 

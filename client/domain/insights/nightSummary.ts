@@ -3,6 +3,7 @@ import { standardDeviation } from 'simple-statistics';
 import { sortNights } from './nightSelection';
 import { computeMeanBy, removeFloatError } from './statistics';
 import { computeStagePercent, getSleepMinutes, type Night } from '../nights/night';
+import type { DateRange } from '../time/calendarDate';
 import {
   computeCircularMean,
   computeCircularMedian,
@@ -18,6 +19,8 @@ export const GOOD_EFFICIENCY_PERCENT = 85;
 /** Each number is an unrounded mean per night, unless its name says otherwise. */
 export interface NightSummary {
   nightCount: number;
+  /** From the first to the last summarized night. */
+  range: DateRange;
   medianBedtime: ClockTime;
   /** The population standard deviation. */
   bedtimeDeviationMin: number;
@@ -34,7 +37,9 @@ export interface NightSummary {
 /** Summarizes the latest `SUMMARY_NIGHT_COUNT` of `nights`, or returns null if there are none. */
 export function summarizeLatestNights(nights: Night[]): NightSummary | null {
   const latestNights = sortNights(nights).slice(-SUMMARY_NIGHT_COUNT);
-  if (latestNights.length === 0) return null;
+  const [firstNight] = latestNights;
+  const lastNight = latestNights.at(-1);
+  if (!firstNight || !lastNight) return null;
 
   const bedtimes = latestNights.map((night) => getRecordedTime(night.bedAt));
   const meanBedtime = computeCircularMean(bedtimes);
@@ -42,6 +47,7 @@ export function summarizeLatestNights(nights: Night[]): NightSummary | null {
   const estimatedNightCount = latestNights.filter((night) => night.stagesEstimated).length;
   return {
     nightCount: latestNights.length,
+    range: { startDate: firstNight.date, endDate: lastNight.date },
     medianBedtime: computeCircularMedian(bedtimes),
     bedtimeDeviationMin: removeFloatError(standardDeviation(bedtimeDistances)),
     sleepMin: computeMeanBy(latestNights, getSleepMinutes),

@@ -8,9 +8,12 @@ import type {
   ReadyPattern,
 } from './patterns';
 import { formatCount } from '../format/count';
+import { formatSigned } from '../format/signedNumber';
 
 export interface PatternText {
   name: string;
+  /** The caption of the scatter plot's horizontal axis. */
+  axisLabel: string;
   /** "Need more nights", "No clear link", "Early hint", or the strength of a significant link. */
   label: string;
   description: string;
@@ -20,6 +23,7 @@ export interface PatternText {
 
 interface HabitWording {
   name: string;
+  axisLabel: string;
   increase: string;
   checkIn: string;
 }
@@ -27,16 +31,28 @@ interface HabitWording {
 const HABIT_WORDINGS: Record<Habit, HabitWording> = {
   exercise: {
     name: 'Exercise',
+    axisLabel: 'Minutes of exercise',
     increase: 'more exercise',
     checkIn: 'your minutes of exercise when you stretch',
   },
   caffeine: {
     name: 'Caffeine',
+    axisLabel: 'Cups of caffeine',
     increase: 'more caffeine',
     checkIn: 'your cups in the caffeine check-in',
   },
-  stress: { name: 'Stress', increase: 'more stress', checkIn: 'your stress in the journal' },
-  mood: { name: 'Mood', increase: 'a better mood', checkIn: 'your mood in the journal' },
+  stress: {
+    name: 'Stress',
+    axisLabel: 'Stress, 5 is highest',
+    increase: 'more stress',
+    checkIn: 'your stress in the journal',
+  },
+  mood: {
+    name: 'Mood',
+    axisLabel: 'Mood, 5 is best',
+    increase: 'a better mood',
+    checkIn: 'your mood in the journal',
+  },
 };
 
 const STRENGTH_LABELS: Record<PatternStrength, string> = {
@@ -47,10 +63,11 @@ const STRENGTH_LABELS: Record<PatternStrength, string> = {
 };
 
 export function describePattern(pattern: Pattern): PatternText {
-  const { name } = HABIT_WORDINGS[pattern.habit];
+  const { name, axisLabel } = HABIT_WORDINGS[pattern.habit];
   if (pattern.status === 'needsNights') {
     return {
       name,
+      axisLabel,
       label: 'Need more nights',
       description: describeMissingNights(pattern),
       comparison: null,
@@ -58,10 +75,17 @@ export function describePattern(pattern: Pattern): PatternText {
   }
   return {
     name,
+    axisLabel,
     label: pattern.isEarlyHint ? 'Early hint' : STRENGTH_LABELS[pattern.strength],
     description: describeLink(pattern),
     comparison: pattern.comparison && describeComparison(pattern.habit, pattern.comparison),
   };
+}
+
+/** "+0.46", or a dash for a pattern without a correlation. */
+export function formatCorrelation(pattern: Pattern): string {
+  const correlation = pattern.status === 'ready' ? pattern.correlation : null;
+  return correlation === null ? '–' : formatSigned(correlation, 2);
 }
 
 /** "0–2 cups", "30 min", "stress 4–5" */

@@ -145,6 +145,7 @@ describe('wording', () => {
   test('a link "goes with" the score and states its night count', () => {
     expect(describePattern(getCaffeinePattern(CUPS, STRONG_SCORES))).toEqual({
       name: 'Caffeine',
+      axisLabel: 'Cups of caffeine',
       label: 'Strong link',
       description: 'Over 10 nights, more caffeine goes with a lower score.',
       comparison:

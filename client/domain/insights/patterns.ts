@@ -1,4 +1,9 @@
-import { extent, sampleCorrelation } from 'simple-statistics';
+import {
+  extent,
+  linearRegression,
+  linearRegressionLine,
+  sampleCorrelation,
+} from 'simple-statistics';
 
 import { selectNightsInRange } from './nightSelection';
 import { computeCorrelationPValue, computeMeanBy, removeFloatError } from './statistics';
@@ -100,6 +105,13 @@ export function computePatterns(
     stress: computePattern('stress'),
     mood: computePattern('mood'),
   };
+}
+
+/** The least-squares score for a habit value. */
+export function createScoreFit(points: PatternPoint[]): (habitValue: number) => number {
+  return linearRegressionLine(
+    linearRegression(points.map(({ habitValue, score }) => [habitValue, score])),
+  );
 }
 
 function analyzePoints(habit: Habit, points: PatternPoint[]): Pattern {

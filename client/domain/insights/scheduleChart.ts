@@ -3,15 +3,25 @@ import type { NightGroup } from './trendPeriod';
 import { roundHalfUp } from '../math';
 import type { Night } from '../nights/night';
 import { getSleepTimes, type SleepTimes } from '../nights/sleepPeriod';
-import { computeCircularMean, getForwardDistance, getSignedDistance } from '../time/clockTime';
+import {
+  computeCircularMean,
+  getForwardDistance,
+  getSignedDistance,
+  MINUTES_PER_DAY,
+  type ClockTime,
+} from '../time/clockTime';
 
-/** Clock minutes after the target bedtime. `shiftClockTime(target.bedTime, offset)` labels one. */
+const TICK_STEPS_MIN = [60, 120, 240, 360, 720];
+const MAX_TICK_COUNT = 6;
+
+/** Clock minutes after the target bedtime. `shiftClockTime(targetBedtime, offset)` labels one. */
 export interface ScheduleSpan {
   bedOffsetMin: number;
   wakeOffsetMin: number;
 }
 
 export interface ScheduleChart {
+  targetBedtime: ClockTime;
   target: ScheduleSpan;
   /** One per bucket; null where the bucket has no night. */
   spans: (ScheduleSpan | null)[];
@@ -45,7 +55,16 @@ export function computeScheduleChart(groups: NightGroup[], targetTimes: SleepTim
     bedOffsetMin: Math.min(...drawnSpans.map((span) => span.bedOffsetMin)),
     wakeOffsetMin: Math.max(...drawnSpans.map((span) => span.wakeOffsetMin)),
   };
-  return { target, spans, extent };
+  return { targetBedtime: targetTimes.bedTime, target, spans, extent };
+}
+
+/** Evenly spaced offsets within `extent`, aligned with the target bedtime; at most six. */
+export function listScheduleTicks({ bedOffsetMin, wakeOffsetMin }: ScheduleSpan): number[] {
+  const spanMin = wakeOffsetMin - bedOffsetMin;
+  const stepMin = TICK_STEPS_MIN.find((step) => spanMin / step < MAX_TICK_COUNT) ?? MINUTES_PER_DAY;
+  const firstIndex = Math.ceil(bedOffsetMin / stepMin);
+  const length = Math.floor(wakeOffsetMin / stepMin) - firstIndex + 1;
+  return Array.from({ length }, (_, index) => (firstIndex + index) * stepMin);
 }
 
 function computeMeanSpan(spans: ScheduleSpan[]): ScheduleSpan | null {

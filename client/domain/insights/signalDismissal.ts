@@ -21,6 +21,13 @@ export function dismissSignal(
   return { ...dismissals, [signal.kind]: signal.nights.map((night) => night.date) };
 }
 
+export function restoreSignal(
+  dismissals: SignalDismissals,
+  signal: HealthSignal,
+): SignalDismissals {
+  return { ...dismissals, [signal.kind]: [] };
+}
+
 /** False once `signal` has a night that it did not have when it was dismissed. */
 export function isSignalDismissed(dismissals: SignalDismissals, signal: HealthSignal): boolean {
   const dismissedDates = dismissals[signal.kind] ?? [];

@@ -6,6 +6,7 @@ import {
 } from './signals';
 import { formatCount } from '../format/count';
 import type { Night } from '../nights/night';
+import { getMonthKey, type CalendarDate, type MonthKey } from '../time/calendarDate';
 
 export const NOT_A_DIAGNOSIS_NOTE =
   'This is not a diagnosis. Duskwell is not a medical device, and only a doctor can say what these signs mean.';
@@ -30,6 +31,34 @@ const ADVICE: Record<SignalKind, string> = {
   highHr:
     'This can go with illness, alcohol, stress or late exercise. It is worth raising with a doctor, especially if it is new for you.',
 };
+
+const { apnea, lowOxygen, highHr } = SIGNAL_THRESHOLDS;
+
+export const SIGNAL_CHECKS: Record<SignalKind, { name: string; condition: string }> = {
+  apnea: {
+    name: 'Breathing',
+    condition: `Snoring or ${apnea.awakenings} or more awakenings on ${apnea.nightCount} nights in ${apnea.dayCount} days. A wearable night also needs oxygen below ${apnea.spo2Min}%.`,
+  },
+  lowOxygen: {
+    name: 'Blood oxygen',
+    condition: `Below ${lowOxygen.spo2Min}% on ${lowOxygen.nightCount} nights, measured by a wearable.`,
+  },
+  highHr: {
+    name: 'Heart rate',
+    condition: `An average above ${highHr.hrAvg} bpm on ${highHr.nightCount} nights, measured by a wearable.`,
+  },
+};
+
+/** The dates of `signal` by month, oldest first. The month supplies the year of an old signal. */
+export function groupSignalDates(
+  signal: HealthSignal,
+): { month: MonthKey; dates: CalendarDate[] }[] {
+  const dates = signal.nights.map((night) => night.date);
+  return [...new Set(dates.map(getMonthKey))].map((month) => ({
+    month,
+    dates: dates.filter((date) => getMonthKey(date) === month),
+  }));
+}
 
 export function describeSignal(signal: HealthSignal): SignalText {
   return {
@@ -69,14 +98,14 @@ function describeFinding(signal: HealthSignal): string {
     case 'apnea':
       return describeApneaFinding(signal);
     case 'lowOxygen':
-      return `Your wearable recorded blood oxygen below ${SIGNAL_THRESHOLDS.lowOxygen.spo2Min}% on ${nightCountText}.`;
+      return `Your wearable recorded blood oxygen below ${lowOxygen.spo2Min}% on ${nightCountText}.`;
     case 'highHr':
-      return `Your wearable recorded an average sleeping heart rate above ${SIGNAL_THRESHOLDS.highHr.hrAvg} bpm on ${nightCountText}.`;
+      return `Your wearable recorded an average sleeping heart rate above ${highHr.hrAvg} bpm on ${nightCountText}.`;
   }
 }
 
 function describeApneaFinding({ nights, estimated }: HealthSignal): string {
-  const { awakenings, spo2Min } = SIGNAL_THRESHOLDS.apnea;
+  const { awakenings, spo2Min } = apnea;
   const signs = `snoring or ${awakenings} or more awakenings`;
   const reportedCount = nights.filter((night) => night.estimated).length;
   const measuredCount = nights.length - reportedCount;

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { Circle } from 'react-native-svg';
+
+import { palette } from '@/constants/theme';
+import type { TrendValue } from '@/domain/insights/trendSeries';
+
+import { ChartFrame } from './ChartFrame';
+import { CHART_THEME, computeValueDomain, formatValueLabel } from './chartTheme';
+
+const CHART_HEIGHT = 190;
+
+interface TrendLine {
+  key: string;
+  color: string;
+  /** One per axis label; null leaves a gap. */
+  points: (TrendValue | null)[];
+}
+
+interface TrendLinesProps {
+  /** At least one point must be non-null. */
+  lines: TrendLine[];
+  axisLabels: string[];
+  label: string;
+}
+
+/** A line per metric. An estimated point is hollow. */
+export function TrendLines({ lines, axisLabels, label }: TrendLinesProps): ReactNode {
+  const rows = axisLabels.map((_, index): Record<string, number | null> => ({
+    index,
+    ...Object.fromEntries(lines.map(({ key, points }) => [key, points[index]?.value ?? null])),
+  }));
+  const values = lines.flatMap(({ points }) => points.flatMap((point) => point?.value ?? []));
+
+  return (
+    <ChartFrame
+      label={label}
+      height={CHART_HEIGHT}
+      renderChart={(width) => (
+        <LineChart
+          data={rows}
+          xKey="index"
+          series={lines.map(({ key, color }) => ({ yKey: key, color, strokeWidth: 2 }))}
+          width={width}
+          height={CHART_HEIGHT}
+          theme={CHART_THEME}
+          yDomain={computeValueDomain(values)}
+          curve="monotone"
+          legend={false}
+          showHorizontalGridLines
+          labelStrategy="show"
+          formatYLabel={formatValueLabel}
+          formatXLabel={(_, index) => axisLabels[index] ?? ''}
+          renderDot={({ x, y, color, seriesKey, dataIndex }) => {
+            const point = lines.find(({ key }) => key === seriesKey)?.points[dataIndex];
+            return (
+              point && (
+                <Circle
+                  cx={x}
+                  cy={y}
+                  r={2.75}
+                  stroke={color}
+                  strokeWidth={1.5}
+                  fill={point.estimated ? palette.card : color}
+                />
+              )
+            );
+          }}
+        />
+      )}
+    />
+  );
+}
