@@ -26,5 +26,5 @@ test('acceptance check 6: a free user who taps Sleep age gets the Paywall', asyn
 
   await press(/^Sleep age/);
 
-  expect(await screen.findByText('Unlimited cloud coach')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Duskwell Premium' })).toBeOnTheScreen();
 });

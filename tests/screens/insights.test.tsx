@@ -177,7 +177,7 @@ describe('archetype', () => {
 
     await press('Unlock traits and advice');
 
-    expect(await screen.findByText('Unlimited cloud coach')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Duskwell Premium' })).toBeOnTheScreen();
   });
 
   test('a premium user gets traits, a second trait and advice', async () => {

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
 
 import { palette } from '@/constants/theme';
 import { createScoreFit, type PatternPoint } from '@/domain/insights/patterns';
 
-import { ChartFrame } from './ChartFrame';
-import { CHART_THEME, computeValueDomain, formatValueLabel } from './chartTheme';
+import { ValueChart } from './ValueChart';
 
-const CHART_HEIGHT = 170;
 /** The least distance between two labels, as a fraction of the horizontal axis. */
 const MIN_LABEL_SPACING = 0.12;
 
@@ -44,42 +41,26 @@ export function ScatterPlot({ points, color, hasFitLine, label }: ScatterPlotPro
   const valueLabels = listValueLabels(rows.map((row) => row.habitValue));
 
   return (
-    <ChartFrame
+    <ValueChart
       label={label}
-      height={CHART_HEIGHT}
-      renderChart={(width) => (
-        <LineChart
-          data={rows}
-          xKey="habitValue"
-          series={[
-            {
-              yKey: 'fittedScore',
-              color: palette.textSecondary,
-              strokeWidth: 1.5,
-              strokeDasharray: [4, 5],
-              dot: false,
-            },
-            {
-              yKey: 'score',
-              color,
-              strokeOpacity: 0,
-              dot: { radius: 4.5, fill: color, strokeWidth: 0, opacity: 0.65 },
-            },
-          ]}
-          width={width}
-          height={CHART_HEIGHT}
-          theme={CHART_THEME}
-          yDomain={computeValueDomain(
-            rows.flatMap(({ score, fittedScore }) => [score, fittedScore ?? score]),
-          )}
-          decimation={false}
-          legend={false}
-          showHorizontalGridLines
-          labelStrategy="show"
-          formatYLabel={formatValueLabel}
-          formatXLabel={(_, index) => valueLabels[index] ?? ''}
-        />
-      )}
+      axisLabels={valueLabels}
+      data={rows}
+      xKey="habitValue"
+      series={[
+        {
+          yKey: 'fittedScore',
+          color: palette.textSecondary,
+          strokeWidth: 1.5,
+          strokeDasharray: [4, 5],
+          dot: false,
+        },
+        {
+          yKey: 'score',
+          color,
+          strokeOpacity: 0,
+          dot: { radius: 4.5, fill: color, strokeWidth: 0, opacity: 0.65 },
+        },
+      ]}
     />
   );
 }

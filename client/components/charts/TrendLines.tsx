@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 
 import { palette } from '@/constants/theme';
 import type { TrendValue } from '@/domain/insights/trendSeries';
 
-import { ChartFrame } from './ChartFrame';
-import { CHART_THEME, computeValueDomain, formatValueLabel } from './chartTheme';
-
-const CHART_HEIGHT = 190;
+import { ValueChart } from './ValueChart';
 
 interface TrendLine {
   key: string;
@@ -30,44 +26,30 @@ export function TrendLines({ lines, axisLabels, label }: TrendLinesProps): React
     index,
     ...Object.fromEntries(lines.map(({ key, points }) => [key, points[index]?.value ?? null])),
   }));
-  const values = lines.flatMap(({ points }) => points.flatMap((point) => point?.value ?? []));
 
   return (
-    <ChartFrame
+    <ValueChart
       label={label}
-      height={CHART_HEIGHT}
-      renderChart={(width) => (
-        <LineChart
-          data={rows}
-          xKey="index"
-          series={lines.map(({ key, color }) => ({ yKey: key, color, strokeWidth: 2 }))}
-          width={width}
-          height={CHART_HEIGHT}
-          theme={CHART_THEME}
-          yDomain={computeValueDomain(values)}
-          curve="monotone"
-          legend={false}
-          showHorizontalGridLines
-          labelStrategy="show"
-          formatYLabel={formatValueLabel}
-          formatXLabel={(_, index) => axisLabels[index] ?? ''}
-          renderDot={({ x, y, color, seriesKey, dataIndex }) => {
-            const point = lines.find(({ key }) => key === seriesKey)?.points[dataIndex];
-            return (
-              point && (
-                <Circle
-                  cx={x}
-                  cy={y}
-                  r={2.75}
-                  stroke={color}
-                  strokeWidth={1.5}
-                  fill={point.estimated ? palette.card : color}
-                />
-              )
-            );
-          }}
-        />
-      )}
+      axisLabels={axisLabels}
+      data={rows}
+      xKey="index"
+      series={lines.map(({ key, color }) => ({ yKey: key, color, strokeWidth: 2 }))}
+      curve="monotone"
+      renderDot={({ x, y, color, seriesKey, dataIndex }) => {
+        const point = lines.find(({ key }) => key === seriesKey)?.points[dataIndex];
+        return (
+          point && (
+            <Circle
+              cx={x}
+              cy={y}
+              r={2.75}
+              stroke={color}
+              strokeWidth={1.5}
+              fill={point.estimated ? palette.card : color}
+            />
+          )
+        );
+      }}
     />
   );
 }

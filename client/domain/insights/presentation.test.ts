@@ -22,17 +22,11 @@ test.each([
   },
 );
 
-test('a month has an axis label every seven days, ending today', () => {
+test('a month has an axis label every 14 days, ending today', () => {
   const target = { bedTime: '23:00', wakeTime: '07:00' };
   const trends = computeTrends([buildNight()], { period: 'month', today: TODAY, target });
 
-  expect(listAxisLabels(trends, formatter).filter(Boolean)).toEqual([
-    '14 Dec',
-    '21 Dec',
-    '28 Dec',
-    '4 Jan',
-    '11 Jan',
-  ]);
+  expect(listAxisLabels(trends, formatter).filter(Boolean)).toEqual(['14 Dec', '28 Dec', '11 Jan']);
 });
 
 test.each([

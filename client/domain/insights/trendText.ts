@@ -9,7 +9,7 @@ import { getMonthKey } from '../time/calendarDate';
 import { MINUTES_PER_HOUR, shiftClockTime, type ClockTime } from '../time/clockTime';
 
 /** The number of buckets from one axis label to the next. */
-const LABEL_INTERVALS = { week: 1, month: 7, year: 2 };
+const LABEL_INTERVALS = { week: 1, month: 14, year: 2 };
 /** From this size, sleep debt is shown in whole hours. */
 const ROUNDED_SLEEP_DEBT_MIN = 600;
 

@@ -65,6 +65,7 @@ export function ArchetypeCard({
   ref,
 }: ArchetypeCardProps): ReactNode {
   const { code, summary } = archetype;
+  const nameVariant = useIsCompact() ? 'heading' : 'figure';
   const { name, tagline } = describeArchetype(archetype, useFormatter());
   return (
     <SkyCard
@@ -75,7 +76,7 @@ export function ArchetypeCard({
       <ConstellationArt code={code} progress={progress} />
       <RevealStage stage="name" progress={progress} style={styles.text}>
         <Column gap={0}>
-          <AppText variant="figure" role="heading" isCentered>
+          <AppText variant={nameVariant} role="heading" isCentered>
             {name}
           </AppText>
           <AppText variant="detail" color={palette.textSecondary} isCentered>

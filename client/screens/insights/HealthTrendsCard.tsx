@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { TrendLines } from '@/components/charts/TrendLines';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
@@ -53,7 +53,15 @@ export function HealthTrendsCard({ trends }: { trends: Trends }): ReactNode {
 
   return (
     <Surface>
-      <SegmentedControl choices={METRIC_CHOICES} value={metrics} onChange={setMetrics} />
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.choices}
+        contentContainerStyle={styles.choicesContent}
+      >
+        <SegmentedControl choices={METRIC_CHOICES} value={metrics} onChange={setMetrics} />
+      </ScrollView>
       <Row isStretched>
         {lines.map(({ key, name, unit, color, average }) => (
           <Column key={key} accessible gap={0} style={styles.figure}>
@@ -86,4 +94,9 @@ export function HealthTrendsCard({ trends }: { trends: Trends }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1 }, empty: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  choices: { marginHorizontal: -space.lg, marginTop: -space.sm },
+  choicesContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
+  figure: { flex: 1 },
+  empty: { paddingBottom: space.sm },
+});

@@ -13,12 +13,16 @@ import { palette } from '@/constants/theme';
 import { formatDuration } from '@/domain/format/duration';
 import type { TrendPeriod } from '@/domain/insights/trendPeriod';
 import { SLEEP_GOAL_MIN } from '@/domain/nights/night';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePlan } from '@/hooks/usePlan';
 import { PLAN_LIMITS } from '@shared/plans';
 
 import { InsightLinks } from './InsightLinks';
 import { PatternsPreview } from './PatternsPreview';
 import { TrendsSection } from './TrendsSection';
+
+/** Below this width the title and the period control do not fit in one row. */
+const ONE_ROW_HEADER_WIDTH = 375;
 
 const PERIOD_CHOICES: Choice<TrendPeriod>[] = [
   { value: 'week', label: 'Week' },
@@ -31,15 +35,20 @@ export function InsightsScreen(): ReactNode {
   const [period, setPeriod] = useState<TrendPeriod>('week');
   const { hasLongTermTrends } = PLAN_LIMITS[usePlan()];
   const isLocked = period !== 'week' && !hasLongTermTrends;
+  const isStacked = useIsCompact(ONE_ROW_HEADER_WIDTH);
 
+  const periodControl = (
+    <SegmentedControl choices={PERIOD_CHOICES} value={period} onChange={setPeriod} />
+  );
   const header = (
     <CapsuleHeader icon="bar-chart-2" title="Insights">
-      <SegmentedControl choices={PERIOD_CHOICES} value={period} onChange={setPeriod} />
+      {!isStacked && periodControl}
     </CapsuleHeader>
   );
 
   return (
     <Screen header={header} glowColor={palette.coach} hasTabBar>
+      {isStacked && periodControl}
       <Entrance>
         {isLocked ? (
           <DuskCard

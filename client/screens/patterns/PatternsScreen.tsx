@@ -19,7 +19,7 @@ export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>): ReactNo
   const needsNights =
     load.status === 'ready' && load.value.some(({ status }) => status === 'needsNights');
   const footer = needsNights && (
-    <ActionButton label="Open today’s check-ins" onPress={() => navigation.navigate('Readiness')} />
+    <ActionButton label="Check in for today" onPress={() => navigation.navigate('Readiness')} />
   );
 
   return (

@@ -15,7 +15,7 @@ function createHistoryFlow([name, scenario]: [string, Scenario]): ScreenshotFlow
   return {
     scenario,
     isPremium: true,
-    locale: name === 'day-sleeper' ? 'en-US-u-hc-h12' : 'en-GB',
+    locale: name === 'day-sleeper' ? 'en-US' : 'en-GB',
     async run({ press, captureFullHeight }) {
       await press('Insights');
       for (const period of ['Week', 'Month', 'Year']) {
