@@ -24,6 +24,12 @@ import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { StardustScreen } from '@/screens/stardust/StardustScreen';
 import { profileDocument } from '@/stores/profile/profile';
 
+import {
+  ArchetypeScreen,
+  HealthSignalsScreen,
+  PatternsScreen,
+  SleepAgeScreen,
+} from './insightScreens';
 import { createLazyScreen, renderWithSuspense } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -72,6 +78,10 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Archetype" component={ArchetypeScreen} />
+            <Stack.Screen name="SleepAge" component={SleepAgeScreen} />
+            <Stack.Screen name="Patterns" component={PatternsScreen} />
+            <Stack.Screen name="HealthSignals" component={HealthSignalsScreen} />
             <Stack.Screen name="Readiness" component={ReadinessScreen} />
             <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Stardust" component={StardustScreen} />

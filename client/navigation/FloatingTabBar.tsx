@@ -13,6 +13,7 @@ import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Today: 'moon',
+  Insights: 'bar-chart-2',
 };
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {

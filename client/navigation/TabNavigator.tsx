@@ -6,6 +6,7 @@ import { useRoutineDayStart } from '@/hooks/useRoutine';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { InsightsScreen } from './insightScreens';
 import { renderWithSuspense } from './lazyScreen';
 import type { TabRoutes } from './routes';
 
@@ -23,6 +24,7 @@ export function TabNavigator(): ReactNode {
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Today" component={DashboardScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} options={{ freezeOnBlur: true }} />
     </Tab.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/domain/time/calendarDate';
 
 export type TabRoutes = {
   Today: undefined;
+  Insights: undefined;
 };
 
 export type StackRoutes = {
@@ -15,6 +16,10 @@ export type StackRoutes = {
   NightWizard: { date?: CalendarDate; isEdit?: boolean } | undefined;
   MorningReview: { date: CalendarDate };
   History: undefined;
+  Archetype: undefined;
+  SleepAge: undefined;
+  Patterns: undefined;
+  HealthSignals: undefined;
   Readiness: undefined;
   Breathing: undefined;
   Stretch: undefined;

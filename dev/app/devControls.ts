@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Night } from '@/domain/nights/night';
+
 import { createDevServices, deviceStorage } from './createDevServices';
 import { createDevSettings, type DevSettings } from '../fakes/devSettings';
+import { seedNights } from '../scenarios/insightScenarios';
 import type { Scenario } from '../scenarios/scenarios';
 import { seedScenario } from '../scenarios/seedScenario';
 
@@ -31,6 +34,11 @@ function loadScenario(scenario: Scenario | null): Promise<void> {
   });
 }
 
+/** Adds `nights` to the stored data. */
+function addNights(nights: Night[]): Promise<void> {
+  return restart(() => seedNights(services, nights));
+}
+
 /** Launches with the settings of the previous launch, so that a reload keeps the clock. */
 function launch(): Promise<void> {
   return restart(async () => {
@@ -41,6 +49,14 @@ function launch(): Promise<void> {
 }
 
 /** What the dev menu, the screenshots and the browser tests can do to the running app. */
-export const devControls = { settings, services, session, launch, restart, loadScenario };
+export const devControls = {
+  settings,
+  services,
+  session,
+  launch,
+  restart,
+  loadScenario,
+  addNights,
+};
 
 export type DevControls = typeof devControls;

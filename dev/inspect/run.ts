@@ -1,8 +1,10 @@
+import { computeInsights } from './computeInsights';
 import { computeNights } from './computeNights';
 import { importFiles } from './importFiles';
 
 const COMMANDS = new Map<string, (paths: string[]) => Promise<unknown>>([
   ['compute-nights', computeNights],
+  ['compute-insights', computeInsights],
   ['import-files', importFiles],
 ]);
 

@@ -13,12 +13,17 @@ interface StatTileProps {
   value: string;
   caption: string;
   icon?: IconName;
+  /** Reduces the side padding, for three tiles in a row. */
+  isNarrow?: boolean;
 }
 
 /** Shares its row equally with its siblings. */
-export function StatTile({ label, value, caption, icon }: StatTileProps): ReactNode {
+export function StatTile({ label, value, caption, icon, isNarrow }: StatTileProps): ReactNode {
   return (
-    <Surface style={styles.tile} label={`${label}: ${value}, ${caption}`}>
+    <Surface
+      style={[styles.tile, isNarrow && styles.narrow]}
+      label={`${label}: ${value}, ${caption}`}
+    >
       <Row gap={6}>
         {icon && <Icon name={icon} size={14} color={palette.action} />}
         <AppText variant="caption" color={palette.textSecondary}>
@@ -33,4 +38,7 @@ export function StatTile({ label, value, caption, icon }: StatTileProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 2, paddingVertical: space.md },
+  narrow: { paddingHorizontal: space.md },
+});

@@ -15,6 +15,10 @@ export interface DateFormatter {
   formatDate: (date: CalendarDate) => string;
   /** "11 January 2027" */
   formatLongDate: (date: CalendarDate) => string;
+  /** "11 Jan" */
+  formatShortDate: (date: CalendarDate) => string;
+  /** "Jan" */
+  formatShortMonth: (date: CalendarDate) => string;
   /** "Mon" */
   formatWeekday: (date: CalendarDate) => string;
   /** "January 2027" */
@@ -43,6 +47,8 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
     formatTime: (time) => formatTimeOfDay(`2000-01-01T${time}:00Z`),
     formatDate: createFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatLongDate: createFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
+    formatShortDate: createFormat({ day: 'numeric', month: 'short' }),
+    formatShortMonth: createFormat({ month: 'short' }),
     formatWeekday: createFormat({ weekday: 'short' }),
     formatMonth: createFormat({ month: 'long', year: 'numeric' }),
   };

@@ -1,4 +1,5 @@
-import type { Component, RefObject } from 'react';
+import type { RefObject } from 'react';
+import type { HostInstance } from 'react-native';
 
 export interface TextFile {
   name: string;
@@ -11,7 +12,7 @@ export interface ShareSheet {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: TextFile) => Promise<void>;
   /** Shares a PNG capture of a mounted view, which must set `collapsable={false}`. */
-  shareView: (view: RefObject<Component | null>, name: string) => Promise<void>;
+  shareView: (view: RefObject<HostInstance | null>, name: string) => Promise<void>;
   /** Removes the files that earlier shares left in the cache directory. */
   removeTemporaryFiles: () => Promise<void>;
 }

@@ -36,17 +36,36 @@ export const nightCountsDocument: StoredDocument<NightCounts> = {
   defaultValue: {},
   // Its values are array lengths, which are always valid.
   validateUpdate: () => undefined,
-  async recover(transaction) {
-    for (const month of await listStoredMonths(transaction, nightCollection)) {
-      await recountNights(transaction, month);
-    }
-  },
+  recover: recountAllMonths,
 };
 
+/**
+ * Every month that holds a measured night, oldest first. A month stays listed after its last
+ * measured night is removed, so a month of manual nights never reads or writes this document.
+ */
+export const measuredMonthsDocument: StoredDocument<MonthKey[]> = {
+  key: 'measuredMonths',
+  label: 'list of wearable months',
+  schema: z.array(z.string()),
+  defaultValue: [],
+  recover: recountAllMonths,
+};
+
+async function recountAllMonths(transaction: Transaction): Promise<void> {
+  for (const month of await listStoredMonths(transaction, nightCollection)) {
+    await recountNights(transaction, month);
+  }
+}
+
 export async function recountNights(transaction: Transaction, month: MonthKey): Promise<void> {
-  const { length } = await transaction.read(nightCollection.getMonthDocument(month));
+  const nights = await transaction.read(nightCollection.getMonthDocument(month));
+  const { length } = nights;
   await transaction.update(nightCountsDocument, (counts) =>
     counts[month] === length ? counts : { ...counts, [month]: length },
+  );
+  if (nights.every((night) => night.hrEstimated)) return;
+  await transaction.update(measuredMonthsDocument, (months) =>
+    months.includes(month) ? months : [...months, month].sort(),
   );
 }
 
