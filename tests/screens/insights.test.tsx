@@ -32,7 +32,7 @@ async function openRow(name, options) {
   return app;
 }
 
-function layOut(element) {
+function fireLayoutEvent(element) {
   return fireEvent(element, 'layout', { nativeEvent: { layout: { width: 308, height: 400 } } });
 }
 
@@ -172,6 +172,14 @@ describe('archetype', () => {
     expect(screen.queryByLabelText(/^Bedtime: /)).toBeNull();
   });
 
+  test('a card that rests on estimated stages says so', async () => {
+    await openRevealedCard({
+      nights: buildNights(14, TODAY, { wakeTime: '04:00', restfulness: 5 }),
+    });
+
+    expect(screen.getByText('From estimated sleep stages')).toBeOnTheScreen();
+  });
+
   test('traits open the Paywall for a free user', async () => {
     await openRevealedCard();
 
@@ -193,7 +201,7 @@ describe('archetype', () => {
   test('the card has the equipped frame', async () => {
     await openRevealedCard();
 
-    await layOut(screen.getByTestId('sky-card'));
+    await fireLayoutEvent(screen.getByTestId('sky-card'));
 
     expect(screen.getByTestId('frame-starlight', HIDDEN)).toBeOnTheScreen();
   });
@@ -246,7 +254,7 @@ describe('patterns', () => {
       /^Scatter plot of score against caffeine.*lower score/,
     );
 
-    await layOut(plot);
+    await fireLayoutEvent(plot);
 
     expect(plot.queryAll(({ type }) => type === 'RNSVGCircle')).toHaveLength(29);
   });

@@ -121,6 +121,14 @@ describe('circular bedtimes', () => {
   });
 });
 
+test.each([
+  [['21:59', '22:00'], 'earlyBird'],
+  [['00:30', '00:31'], 'nightOwl'],
+  [['15:59', '16:00'], 'nightOwl'],
+])('the unrounded median of %j is %s', (bedtimes, code) => {
+  expect(getArchetype({ bedtimes }).code).toBe(code);
+});
+
 describe('priority order', () => {
   const restless = { bedtimes: ['23:00'], awakenings: 4 };
   const short = { ...restless, sleepMin: 300 };
@@ -173,6 +181,7 @@ describe('wording', () => {
     expect(getText({ bedtimes: ['00:42', '01:02'], sleepMin: 380 })).toEqual({
       name: 'Night Owl',
       tagline: 'You come alive after dark.',
+      estimateNote: null,
       traits: [
         'You usually go to bed around 00:52.',
         'You sleep 6 h 20 min a night on average.',
@@ -197,6 +206,10 @@ describe('wording', () => {
 
   test('labels estimated stages', () => {
     expect(getText({ remPercent: 26 }).traits[0]).toBe('REM is an estimated 26% of your sleep.');
+  });
+
+  test('labels a type that rests on estimated stages', () => {
+    expect(getText({ remPercent: 26 }).estimateNote).toBe('From estimated sleep stages');
   });
 
   test('advises a Sleep Champion with short nights to sleep more', () => {

@@ -2,7 +2,7 @@ import { GOOD_EFFICIENCY_PERCENT, summarizeLatestNights, type NightSummary } fro
 import { removeFloatError } from './statistics';
 import { roundHalfUp } from '../math';
 import type { Night } from '../nights/night';
-import { getSignedDistance, type ClockTime } from '../time/clockTime';
+import { MINUTES_PER_DAY, toMinuteOfDay, type ClockTime } from '../time/clockTime';
 
 export const MIN_ARCHETYPE_NIGHT_COUNT = 14;
 
@@ -73,11 +73,12 @@ export function computeArchetype(nights: Night[]): ArchetypeResult {
 
 function listMatchingCodes(summary: NightSummary): ArchetypeCode[] {
   const thresholds = ARCHETYPE_THRESHOLDS;
-  const bedtime = summary.medianBedtime;
+  const bedtimeMin = summary.medianBedtimeMin;
+  const wrapMin = toMinuteOfDay(BEDTIME_WRAP_TIME);
   const matches: Record<ArchetypeCode, boolean> = {
     sleepChampion: summary.score >= thresholds.score,
-    nightOwl: bedtime > thresholds.lateBedtime && bedtime < BEDTIME_WRAP_TIME,
-    earlyBird: bedtime >= BEDTIME_WRAP_TIME && bedtime < thresholds.earlyBedtime,
+    nightOwl: bedtimeMin > toMinuteOfDay(thresholds.lateBedtime) && bedtimeMin < wrapMin,
+    earlyBird: bedtimeMin >= wrapMin && bedtimeMin < toMinuteOfDay(thresholds.earlyBedtime),
     deepDiver: summary.deepPercent >= thresholds.deepPercent,
     dreamWeaver: summary.remPercent >= thresholds.remPercent,
     powerNapper:
@@ -92,9 +93,11 @@ function listMatchingCodes(summary: NightSummary): ArchetypeCode[] {
 /** Each divisor is the difference that counts as one unit. A tie goes to the higher priority. */
 function findNearestCode(summary: NightSummary): ArchetypeCode {
   const thresholds = ARCHETYPE_THRESHOLDS;
-  const getBedtimeDistance = (threshold: ClockTime): number =>
-    getSignedDistance(threshold, summary.medianBedtime) / 60;
-  const signedDistances: Record<ArchetypeCode, number> = {
+  const getBedtimeDistance = (threshold: ClockTime): number => {
+    const differenceMin = Math.abs(summary.medianBedtimeMin - toMinuteOfDay(threshold));
+    return Math.min(differenceMin, MINUTES_PER_DAY - differenceMin) / 60;
+  };
+  const differences: Record<ArchetypeCode, number> = {
     sleepChampion: Infinity,
     nightOwl: getBedtimeDistance(thresholds.lateBedtime),
     earlyBird: getBedtimeDistance(thresholds.earlyBedtime),
@@ -105,7 +108,7 @@ function findNearestCode(summary: NightSummary): ArchetypeCode {
     rhythmKeeper: (summary.bedtimeDeviationMin - thresholds.bedtimeDeviationMin) / 30,
   };
   const getDistance = (code: ArchetypeCode): number =>
-    removeFloatError(Math.abs(signedDistances[code]));
+    removeFloatError(Math.abs(differences[code]));
   return ARCHETYPE_CODES.reduce((nearestCode, code) =>
     getDistance(code) < getDistance(nearestCode) ? code : nearestCode,
   );

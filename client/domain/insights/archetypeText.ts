@@ -9,6 +9,8 @@ import { shiftClockTime } from '../time/clockTime';
 export interface ArchetypeText {
   name: string;
   tagline: string;
+  /** Set when the type is defined by a sleep stage and most stages are estimates. */
+  estimateNote: string | null;
   traits: string[];
   /** The type's condition, and for a nearest match, that the user does not meet it. */
   basis: string;
@@ -36,9 +38,11 @@ export function describeArchetype(
   const facts = describeSummary(summary, formatter);
   const { name, tagline, topics, condition, advice } = wordings[code];
   const secondWording = secondCode && wordings[secondCode];
+  const isStageType = code === 'deepDiver' || code === 'dreamWeaver';
   return {
     name,
     tagline: isNearestMatch ? 'A little of everything, and closest to this.' : tagline,
+    estimateNote: isStageType && summary.stagesEstimated ? 'From estimated sleep stages' : null,
     traits: topics.map((topic) => facts[topic]),
     basis: isNearestMatch
       ? `No type fits you exactly, and this is the closest. A full match has ${condition}.`

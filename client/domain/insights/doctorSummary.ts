@@ -1,9 +1,10 @@
-import { summarizeLatestNights } from './nightSummary';
+import { summarizeLatestNights, type NightSummary } from './nightSummary';
 import { computeSignals, type HealthSignal, type SignalNight } from './signals';
-import { describeAllClear, describeSignal, NOT_A_DIAGNOSIS_NOTE } from './signalText';
-import { describeSummary } from './summaryText';
+import { describeSignal, listUncheckedNotes } from './signalText';
 import { formatCount } from '../format/count';
 import type { DateFormatter } from '../format/dateFormatter';
+import { formatDuration } from '../format/duration';
+import { roundHalfUp } from '../math';
 import type { Night } from '../nights/night';
 import type { CalendarDate } from '../time/calendarDate';
 
@@ -21,9 +22,9 @@ export function formatDoctorSummary(
   return [
     `Sleep summary from Duskwell, ${formatter.formatLongDate(today)}`,
     formatOverview(nights, formatter),
-    ...(signals.length > 0 ? signalSections : [describeAllClear(nights).description]),
+    ...(signals.length > 0 ? signalSections : [formatAllClear(nights)]),
     'Any heart rate or oxygen figure here comes from a consumer wearable. Estimates of either are left out.',
-    NOT_A_DIAGNOSIS_NOTE,
+    'This is not a diagnosis. Duskwell is not a medical device.',
   ]
     .filter((section) => section !== null)
     .join('\n\n');
@@ -32,15 +33,39 @@ export function formatDoctorSummary(
 function formatOverview(nights: Night[], formatter: DateFormatter): string | null {
   const summary = summarizeLatestNights(nights);
   if (!summary) return null;
-  const facts = describeSummary(summary, formatter);
   const { startDate, endDate } = summary.range;
   const dates = [...new Set([startDate, endDate])].map(formatter.formatLongDate).join(' to ');
-  const heading = `Latest ${formatCount(summary.nightCount, 'logged night')}, ${dates}`;
-  return [heading, facts.bedtime, facts.sleep, facts.efficiency, facts.awakenings].join('\n');
+  return [
+    `Latest ${formatCount(summary.nightCount, 'logged night')}, ${dates}`,
+    `- Median bedtime: ${formatter.formatTime(summary.medianBedtime)}`,
+    `- Average time asleep: ${formatDuration(summary.sleepMin)}`,
+    `- Average sleep efficiency: ${roundHalfUp(summary.efficiencyPercent)}%`,
+    `- Average awakenings a night: ${roundHalfUp(summary.awakenings, 1)}`,
+    describeSources(summary),
+  ].join('\n');
+}
+
+function describeSources({ nightCount, manualNightCount }: NightSummary): string {
+  const wearableNightCount = nightCount - manualNightCount;
+  return [
+    manualNightCount > 0
+      ? `${formatCount(manualNightCount, 'night')} self-reported, with time asleep and efficiency estimated from my answers.`
+      : null,
+    wearableNightCount > 0 ? `${formatCount(wearableNightCount, 'night')} from a wearable.` : null,
+  ]
+    .filter((sentence) => sentence !== null)
+    .join(' ');
+}
+
+function formatAllClear(nights: Night[]): string {
+  return [
+    'No signal was raised, which does not rule anything out.',
+    ...listUncheckedNotes(nights),
+  ].join(' ');
 }
 
 function formatSignalSection(signal: HealthSignal, formatter: DateFormatter): string {
-  const { title, finding } = describeSignal(signal);
+  const { title, finding } = describeSignal(signal, 'firstPerson');
   const nightLines = signal.nights.map(
     (night) => `- ${formatter.formatLongDate(night.date)}: ${formatNightDetails(night, signal)}`,
   );

@@ -2,7 +2,7 @@ import type { Night } from '../nights/night';
 import { isInRange, type DateRange } from '../time/calendarDate';
 
 /** Returns a copy of `nights`, oldest first. */
-export function sortNights(nights: Night[]): Night[] {
+export function sortNights<Item extends Pick<Night, 'date'>>(nights: Item[]): Item[] {
   return [...nights].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 

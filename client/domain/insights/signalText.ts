@@ -1,5 +1,5 @@
 import {
-  selectMeasuredNights,
+  listUncheckedKinds,
   SIGNAL_THRESHOLDS,
   type HealthSignal,
   type SignalKind,
@@ -32,6 +32,14 @@ const ADVICE: Record<SignalKind, string> = {
     'This can go with illness, alcohol, stress or late exercise. It is worth raising with a doctor, especially if it is new for you.',
 };
 
+/** The screen addresses the user; in the doctor's summary, the user is the speaker. */
+const PRONOUNS = {
+  secondPerson: { subject: 'You', possessive: 'Your' },
+  firstPerson: { subject: 'I', possessive: 'My' },
+};
+
+type GrammaticalPerson = keyof typeof PRONOUNS;
+
 const { apnea, lowOxygen, highHr } = SIGNAL_THRESHOLDS;
 
 export const SIGNAL_CHECKS: Record<SignalKind, { name: string; condition: string }> = {
@@ -60,10 +68,13 @@ export function groupSignalDates(
   }));
 }
 
-export function describeSignal(signal: HealthSignal): SignalText {
+export function describeSignal(
+  signal: HealthSignal,
+  person: GrammaticalPerson = 'secondPerson',
+): SignalText {
   return {
     title: TITLES[signal.kind],
-    finding: describeFinding(signal),
+    finding: describeFinding(signal, person),
     advice: ADVICE[signal.kind],
   };
 }
@@ -77,43 +88,62 @@ export function describeAllClear(nights: Night[]): { title: string; description:
       description: `Log a few nights and any signals will appear here. ${caveat}`,
     };
   }
-  const measuredNights = selectMeasuredNights(nights);
-  const uncheckedVitals = [
-    measuredNights.every((night) => night.spo2Min === null) ? 'oxygen' : null,
-    measuredNights.every((night) => night.hrAvg === null) ? 'heart rate' : null,
-  ].filter((vital) => vital !== null);
-  const uncheckedNote =
-    uncheckedVitals.length > 0
-      ? ` Without readings from a wearable, ${uncheckedVitals.join(' and ')} could not be checked.`
-      : '';
   return {
     title: 'No signals right now',
-    description: `Your latest nights raise no signal.${uncheckedNote} ${caveat}`,
+    description: [
+      'Your latest nights raise no signal.',
+      ...listUncheckedNotes(nights),
+      caveat,
+    ].join(' '),
   };
 }
 
-function describeFinding(signal: HealthSignal): string {
+/** Sentences that name the checks for which the latest nights hold too little data. */
+export function listUncheckedNotes(nights: Night[]): string[] {
+  const uncheckedKinds = listUncheckedKinds(nights);
+  const vitalNames = [
+    uncheckedKinds.includes('lowOxygen') ? 'oxygen' : null,
+    uncheckedKinds.includes('highHr') ? 'heart rate' : null,
+  ].filter((name) => name !== null);
+  return [
+    vitalNames.length > 0
+      ? `Without enough recent readings from a wearable, ${vitalNames.join(' and ')} could not be checked.`
+      : null,
+    uncheckedKinds.includes('apnea')
+      ? `Checking breathing takes ${apnea.nightCount} nights in ${apnea.dayCount} days, logged by hand or with an oxygen reading.`
+      : null,
+  ].filter((note) => note !== null);
+}
+
+function describeFinding(signal: HealthSignal, person: GrammaticalPerson): string {
+  const { possessive } = PRONOUNS[person];
   const nightCountText = formatCount(signal.nights.length, 'night');
   switch (signal.kind) {
     case 'apnea':
-      return describeApneaFinding(signal);
+      return describeApneaFinding(signal, person);
     case 'lowOxygen':
-      return `Your wearable recorded blood oxygen below ${lowOxygen.spo2Min}% on ${nightCountText}.`;
+      return `${possessive} wearable recorded blood oxygen below ${lowOxygen.spo2Min}% on ${nightCountText}.`;
     case 'highHr':
-      return `Your wearable recorded an average sleeping heart rate above ${highHr.hrAvg} bpm on ${nightCountText}.`;
+      return `${possessive} wearable recorded an average sleeping heart rate above ${highHr.hrAvg} bpm on ${nightCountText}.`;
   }
 }
 
-function describeApneaFinding({ nights, estimated }: HealthSignal): string {
+function describeApneaFinding(
+  { nights, estimated }: HealthSignal,
+  person: GrammaticalPerson,
+): string {
+  const { subject, possessive } = PRONOUNS[person];
   const { awakenings, spo2Min } = apnea;
   const signs = `snoring or ${awakenings} or more awakenings`;
   const reportedCount = nights.filter((night) => night.estimated).length;
   const measuredCount = nights.length - reportedCount;
   const oxygenText = estimated ? 'a dip in blood oxygen' : `blood oxygen below ${spo2Min}%`;
   return [
-    reportedCount > 0 ? `You reported ${signs} on ${formatCount(reportedCount, 'night')}.` : null,
+    reportedCount > 0
+      ? `${subject} reported ${signs} on ${formatCount(reportedCount, 'night')}.`
+      : null,
     measuredCount > 0
-      ? `Your wearable recorded ${oxygenText} on ${formatCount(measuredCount, 'night')} with ${signs}.`
+      ? `${possessive} wearable recorded ${oxygenText} on ${formatCount(measuredCount, 'night')} with ${signs}.`
       : null,
   ]
     .filter((sentence) => sentence !== null)

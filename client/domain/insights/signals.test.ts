@@ -105,6 +105,11 @@ describe('apnea', () => {
     expect(computeSignals(nights)[0].estimated).toBe(expected);
   });
 
+  test('later manual nights do not remove a measured signal', () => {
+    const nights = [...buildMeasuredNights([62, 61, 60], APNEA_FIELDS), buildNight()];
+    expect(getKinds(nights)).toEqual(['apnea']);
+  });
+
   test('lists only the dates of a 14-day cluster, oldest first', () => {
     const [signal] = computeSignals(buildManualNights([0, 20, 22, 21], { snoring: true }));
     expect(signal.nights.map((night) => night.date)).toEqual([
@@ -169,8 +174,15 @@ describe('wording', () => {
   test.each([
     [[], 'Log a few nights'],
     [[buildNight()], 'oxygen and heart rate could not be checked'],
-    [buildMeasuredNights([0], { spo2Min: null }), ', oxygen could not be checked'],
-    [buildMeasuredNights([0]), 'raise no signal. This'],
+    [buildMeasuredNights([2, 1, 0], { spo2Min: null }), ', oxygen could not be checked'],
+    [buildMeasuredNights([2, 1, 0], { spo2Min: null }), 'Checking breathing takes 3 nights'],
+    [buildManualNights([1, 0]), 'Checking breathing takes 3 nights'],
+    [buildMeasuredNights([1, 0]), ', heart rate could not be checked'],
+    [
+      [...buildMeasuredNights([62, 61, 60]), buildNight()],
+      'oxygen and heart rate could not be checked',
+    ],
+    [buildMeasuredNights([2, 1, 0]), 'raise no signal. This'],
   ])('all-clear text %# names its limits', (nights, expected) => {
     const { description } = describeAllClear(nights);
     expect(description).toContain(expected);
@@ -213,6 +225,19 @@ describe('doctor summary', () => {
   test('gives no oxygen figure for an estimated signal that has measured nights', () => {
     const nights = [...buildMeasuredNights([2, 1], APNEA_FIELDS), buildNight({ snoring: true })];
     expect(getSummary(nights)).not.toMatch(/oxygen (below )?\d/);
+  });
+
+  test('states how many of the averaged nights are self-reported', () => {
+    expect(getSummary([...buildMeasuredNights([2, 1]), buildNight()])).toContain(
+      '1 night self-reported, with time asleep and efficiency estimated from my answers. 2 nights from a wearable.',
+    );
+  });
+
+  test.each([
+    ['with signals', buildMeasuredNights([2, 1, 0], { snoring: true, spo2Min: 86, hrAvg: 84 })],
+    ['without signals', [buildNight()]],
+  ])('%s does not address the doctor as the sleeper', (_, nights) => {
+    expect(getSummary(nights)).not.toMatch(/\byour?\b/i);
   });
 
   test('without signals rules nothing out', () => {

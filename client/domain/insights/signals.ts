@@ -33,19 +33,30 @@ export interface HealthSignal {
 /** All current signals, dismissed ones included, in the order of `SIGNAL_KINDS`. */
 export function computeSignals(nights: Night[]): HealthSignal[] {
   const { lowOxygen, highHr } = SIGNAL_THRESHOLDS;
-  const measuredNights = selectMeasuredNights(nights);
+  const measuredNights = selectLatestWindow(nights.filter((night) => !night.hrEstimated));
+  const manualNights = selectLatestWindow(nights).filter((night) => night.estimated);
   const lowOxygenNights = measuredNights.filter((night) => isOxygenBelow(night, lowOxygen.spo2Min));
   const highHrNights = measuredNights.filter(({ hrAvg }) => hrAvg !== null && hrAvg > highHr.hrAvg);
   return [
-    findApneaSignal(selectLatestWindow(nights)),
+    findApneaSignal(sortNights([...measuredNights, ...manualNights])),
     createMeasuredSignal('lowOxygen', lowOxygenNights),
     createMeasuredSignal('highHr', highHrNights),
   ].filter((signal) => signal !== null);
 }
 
-/** The nights that the low-oxygen and high-heart-rate checks read. */
-export function selectMeasuredNights(nights: Night[]): SignalNight[] {
-  return selectLatestWindow(nights.filter((night) => !night.hrEstimated));
+/** The kinds for which the latest `SIGNAL_DAY_COUNT` days hold too little data to raise a signal. */
+export function listUncheckedKinds(nights: Night[]): SignalKind[] {
+  const latestNights = selectLatestWindow(nights);
+  const usableNights: Record<SignalKind, SignalNight[]> = {
+    apnea: selectClusteredNights(
+      latestNights.filter((night) => night.estimated || night.spo2Min !== null),
+    ),
+    lowOxygen: latestNights.filter((night) => night.spo2Min !== null),
+    highHr: latestNights.filter((night) => night.hrAvg !== null),
+  };
+  return SIGNAL_KINDS.filter(
+    (kind) => usableNights[kind].length < SIGNAL_THRESHOLDS[kind].nightCount,
+  );
 }
 
 function selectLatestWindow(nights: Night[]): SignalNight[] {

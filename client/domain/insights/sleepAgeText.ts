@@ -50,7 +50,8 @@ function describeAgeDifference({ sleepAge, realAge }: SleepAge): string {
 }
 
 function describeBestChange({ bestChange, estimated }: SleepAge): string {
-  if (!bestChange) return 'None of the four factors adds years. Keep your routine as it is.';
+  if (!bestChange)
+    return 'None of the four factors adds years. Go by how you feel during the day as well.';
 
   const { factor, yearsSaved } = bestChange;
   const { goal, tip } = describeFactorGoal(factor);

@@ -66,7 +66,7 @@ export function ArchetypeCard({
 }: ArchetypeCardProps): ReactNode {
   const { code, summary } = archetype;
   const nameVariant = useIsCompact() ? 'heading' : 'figure';
-  const { name, tagline } = describeArchetype(archetype, useFormatter());
+  const { name, tagline, estimateNote } = describeArchetype(archetype, useFormatter());
   return (
     <SkyCard
       ref={ref}
@@ -82,6 +82,11 @@ export function ArchetypeCard({
           <AppText variant="detail" color={palette.textSecondary} isCentered>
             {hasDetails ? tagline : 'Sleep archetype'}
           </AppText>
+          {estimateNote && (
+            <AppText variant="caption" color={palette.textSecondary} isCentered>
+              {estimateNote}
+            </AppText>
+          )}
         </Column>
         {hasDetails && <SummaryFigures summary={summary} />}
       </RevealStage>

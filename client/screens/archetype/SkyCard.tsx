@@ -34,7 +34,7 @@ export function SkyCard({ skyColor, caption, children, ref }: SkyCardProps): Rea
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {size.width > 0 && (
-        <Svg width={size.width} height={size.height} style={styles.sky} aria-hidden>
+        <Svg width={size.width} height={size.height} style={styles.sky}>
           <Defs>
             <RadialGradient id={gradientId} cx="50%" cy="36%" fx="50%" fy="36%" r="62%">
               <Stop offset={0} stopColor={skyColor} />

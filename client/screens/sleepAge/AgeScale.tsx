@@ -20,7 +20,7 @@ interface AgeScaleProps {
   color: string;
 }
 
-/** Decorative: both ages on a ruler with one tick per year. */
+/** Both ages on a ruler with one tick per year. The enclosing card's label must state them. */
 export function AgeScale({ realAge, sleepAge, color }: AgeScaleProps): ReactNode {
   const difference = Math.abs(sleepAge - realAge);
   const marginYears = Math.max(MARGIN_YEARS, Math.ceil(difference / 3));
@@ -32,7 +32,7 @@ export function AgeScale({ realAge, sleepAge, color }: AgeScaleProps): ReactNode
   const getX = (age: number): number => ((age - firstAge + 0.5) / ages.length) * WIDTH;
 
   return (
-    <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} aria-hidden>
+    <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       {ages.map((age) => {
         const halfLength = age % 5 === 0 ? 9 : 5;
         return (

@@ -61,7 +61,7 @@ function SleepAgeContent(): ReactNode {
         <Banner
           tone="info"
           icon="compass"
-          title={result.bestChange ? 'What would help most' : 'Nothing to change'}
+          title={result.bestChange ? 'What would help most' : 'No factor to work on'}
           message={bestChange}
         />
         <Footnote>{basis}</Footnote>
