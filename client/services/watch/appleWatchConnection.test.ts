@@ -38,6 +38,13 @@ test('publishState rejects when the session refuses the update', async () => {
   await expect(connection.publishState('{}')).rejects.toThrow('updateApplicationContext');
 });
 
+test('publishState rejects without updating the context when no watch is paired', async () => {
+  const { connection, library } = createConnection({ isPaired: false, isInstalled: false });
+
+  await expect(connection.publishState('{}')).rejects.toThrow('noWatch');
+  expect(await library.getApplicationContext()).toEqual({});
+});
+
 test('listCommands returns each delivered text once', async () => {
   const { connection, listeners } = createConnection();
   await connection.getStatus();

@@ -1,6 +1,6 @@
 import type * as WatchConnectivity from 'react-native-watch-connectivity';
 
-import type { WatchConnection } from './watchConnection';
+import type { WatchConnection, WatchStatus } from './watchConnection';
 
 type Library = typeof WatchConnectivity;
 
@@ -34,14 +34,20 @@ export function createAppleWatchConnection(loadLibrary: () => Promise<Library>):
     return startedLibrary;
   }
 
+  async function getStatus(): Promise<WatchStatus> {
+    const { getIsPaired, getIsWatchAppInstalled } = await getLibrary();
+    if (!(await getIsPaired())) return 'noWatch';
+    // Reachability is not used: it is false whenever the watch app is closed.
+    return (await getIsWatchAppInstalled()) ? 'connected' : 'appNotInstalled';
+  }
+
   return {
-    async getStatus() {
-      const { getIsPaired, getIsWatchAppInstalled } = await getLibrary();
-      if (!(await getIsPaired())) return 'noWatch';
-      // Reachability is not used: it is false whenever the watch app is closed.
-      return (await getIsWatchAppInstalled()) ? 'connected' : 'appNotInstalled';
-    },
+    getStatus,
     async publishState(message) {
+      // WCSession forbids an update before activation, and the library exposes no activation state.
+      const status = await getStatus();
+      if (status !== 'connected') throw new Error(`publishState failed: the status is ${status}.`);
+
       const { updateApplicationContext, getApplicationContext } = await getLibrary();
       updateApplicationContext({ json: message });
       // The update returns no result, so reading the context back detects a failure.
