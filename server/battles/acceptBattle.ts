@@ -1,11 +1,8 @@
-import { max } from 'date-fns/max';
-
-import type { Battle, Player } from '@shared/battles/battle';
 import type { CallableRequest, CallableResult, RefusalReason } from '@shared/callables';
 
 import type { CallerContext } from '../context';
 import { enrollCaller, settleCallerBattles } from './enrollment';
-import { buildSchedule } from './schedule';
+import { startBattle } from './transitions';
 import { updateBattle } from './updateBattle';
 
 export async function acceptBattle(
@@ -28,25 +25,4 @@ export async function acceptBattle(
       return { data: startBattle(battle, caller.uid, opponent.data, now) };
     },
   );
-}
-
-function startBattle(battle: Battle, opponentUid: string, opponent: Player, now: Date): Battle {
-  const players: Battle['players'] = {};
-  const scores: Battle['scores'] = {};
-  for (const [uid, player] of Object.entries({ ...battle.players, [opponentUid]: opponent })) {
-    const schedule = buildSchedule(now, player.timeZone, battle.nights);
-    players[uid] = { ...player, schedule };
-    scores[uid] = schedule.map(() => null);
-  }
-  const allNights = Object.values(players).flatMap((player) => player.schedule);
-  return {
-    ...battle,
-    state: 'active',
-    opponentUid,
-    participantUids: [battle.creatorUid, opponentUid],
-    players,
-    scores,
-    startDate: players[opponentUid]?.schedule[0]?.date ?? null,
-    dueAt: max(allNights.map((night) => night.locksAt)).toISOString(),
-  };
 }

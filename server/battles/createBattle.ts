@@ -1,13 +1,12 @@
-import { addHours } from 'date-fns/addHours';
 import { randomBytes } from 'node:crypto';
 
-import { INVITE_LIFETIME_HOURS, type Battle } from '@shared/battles/battle';
 import type { CallableRequest, CallableResult } from '@shared/callables';
 
 import { getBattleCollection, getCreateRequestRef } from '../collections';
 import type { CallerContext } from '../context';
 import { runTransaction } from '../transaction';
 import { enrollCaller, settleCallerBattles } from './enrollment';
+import { buildPendingBattle } from './transitions';
 
 const BATTLE_ID_BYTE_COUNT = 16;
 
@@ -29,22 +28,7 @@ export async function createBattle(
     const creator = await enrollCaller(context, transaction, { battleId, timeZone });
     if ('error' in creator) return creator;
 
-    const battle: Battle = {
-      id: battleId,
-      state: 'pending',
-      nights,
-      creatorUid: caller.uid,
-      opponentUid: null,
-      participantUids: [caller.uid],
-      players: { [caller.uid]: creator.data },
-      scores: {},
-      startDate: null,
-      winnerUid: null,
-      endedByUid: null,
-      createdAt: now.toISOString(),
-      dueAt: addHours(now, INVITE_LIFETIME_HOURS).toISOString(),
-      endedAt: null,
-    };
+    const battle = buildPendingBattle({ id: battleId, nights }, caller.uid, creator.data, now);
     transaction.create(battles.doc(battleId), battle);
     transaction.set(requestRef, { battleId });
     return { data: battle };
