@@ -1,10 +1,9 @@
 import type { BriefContext } from './briefContext';
 import { getBedtimeShift, type FindingKind } from './findings';
+import { suggestBedtime } from './suggestedBedtime';
 import { formatDuration } from '../format/duration';
 import { getSleepMinutes, SLEEP_GOAL_MIN } from '../nights/night';
-import { getScheduledMinutes } from '../profile/profile';
 import { computeEveningPlan } from '../routine/eveningPlan';
-import { shiftClockTime } from '../time/clockTime';
 
 export interface FindingText {
   observation: string;
@@ -12,14 +11,8 @@ export interface FindingText {
   steps: string[];
 }
 
-/** The sleep goal, plus a typical time to fall asleep. */
-const TIME_IN_BED_GOAL_MIN = SLEEP_GOAL_MIN + 15;
-
 function listMoreSleepSteps({ schedule, formatter }: BriefContext): string[] {
-  const hasEnoughTime = getScheduledMinutes(schedule) >= TIME_IN_BED_GOAL_MIN;
-  const bedtime = hasEnoughTime
-    ? schedule.bedtimeTarget
-    : shiftClockTime(schedule.wakeTarget, -TIME_IN_BED_GOAL_MIN);
+  const bedtime = suggestBedtime(schedule, SLEEP_GOAL_MIN);
   const { formatTime } = formatter;
   return [
     `Be in bed by ${formatTime(bedtime)} to leave room for ${formatDuration(SLEEP_GOAL_MIN)} of sleep before ${formatTime(schedule.wakeTarget)}.`,
@@ -33,7 +26,7 @@ export function describeFinding(kind: FindingKind, context: BriefContext): Findi
   const plan = computeEveningPlan(schedule.bedtimeTarget);
   const caffeineStep = `Make ${formatTime(plan.lastCaffeine)} your caffeine cut-off.`;
   const screenStep = `Put screens away at ${formatTime(plan.screensOff)} and keep the lights low.`;
-  const bedtimeStep = `Aim for your ${formatTime(plan.bedtime)} bedtime.`;
+  const bedtimeStep = `Aim to be in bed by ${formatTime(suggestBedtime(schedule, SLEEP_GOAL_MIN))}.`;
   const wakeStep = `Get up at ${formatTime(schedule.wakeTarget)}, on days off too, to keep your body clock steady.`;
 
   switch (kind) {

@@ -4,10 +4,10 @@ import { isShortNight, isUnrested } from '../nights/rating';
 import { getSignedDistance } from '../time/clockTime';
 import { getRecordedTime } from '../time/timestamp';
 
-const RECOMMENDED_SLEEP_MIN = 420;
-const LONG_SLEEP_MIN = 600;
-const SLOW_ONSET_MIN = 30;
-const FREQUENT_AWAKENINGS = 3;
+export const RECOMMENDED_SLEEP_MIN = 420;
+export const LONG_SLEEP_MIN = 600;
+export const SLOW_ONSET_MIN = 30;
+export const FREQUENT_AWAKENINGS = 3;
 const BEDTIME_SHIFT_MIN = 45;
 /** Fewer nights than this do not establish a usual bedtime. */
 const MIN_BASELINE_NIGHTS = 3;
