@@ -9,7 +9,7 @@ import { coachPromptSchema } from '@shared/coach/prompt';
 import { createSampleCoachText } from './sampleCoachText';
 
 const LOOPBACK_HOST = '127.0.0.1';
-const GENERATE_PATH = /^\/v1beta\/models\/[\w.-]+:generateContent$/;
+const GENERATE_PATH = /^\/v1(beta)?\/models\/[\w.-]+:generateContent$/;
 
 type HttpResponse = [status: number, body: unknown];
 

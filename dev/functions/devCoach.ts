@@ -1,5 +1,5 @@
-import { createGeminiModel } from '../../server/coach/geminiModel';
 import type { CoachServices } from '../../server/coach/coachModel';
+import { createGeminiModel } from '../../server/coach/geminiModel';
 import { EMULATOR_SUITES } from '../emulators/settings';
 import { getFakeGeminiUrl } from '../fakes/fakeGemini';
 

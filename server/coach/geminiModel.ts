@@ -35,6 +35,8 @@ export function createGeminiModel(getSettings: () => GeminiSettings): CoachModel
           config: {
             systemInstruction: SYSTEM_INSTRUCTION,
             maxOutputTokens: MAX_OUTPUT_TOKENS,
+            // Each continuation would be a further billed request.
+            automaticContinuation: false,
             abortSignal,
           },
         });

@@ -1,5 +1,5 @@
-import { parseQuestion } from '@/domain/coach/parser/parseQuestion';
 import { generateReply } from '@/domain/coach/generateReply';
+import { parseQuestion } from '@/domain/coach/parser/parseQuestion';
 import { toPlainText } from '@/domain/coach/reply';
 import { createDateFormatter } from '@/domain/format/dateFormatter';
 import { routineDaySchema } from '@/domain/routine/routineDay';

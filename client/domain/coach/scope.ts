@@ -1,7 +1,6 @@
 import type { Period } from '@shared/coach/question';
 
 import { isDaySleeper, type CoachData } from './coachData';
-import { formatCount } from '../format/count';
 import { selectNightsInRange } from '../insights/nightSelection';
 import { getBaselineRange } from '../nights/baseline';
 import { getLastNightDate } from '../nights/lastNight';
@@ -72,7 +71,7 @@ function selectLatestNight(data: CoachData, night: Night): Scope {
   const dateText = data.formatter.formatDate(night.date);
   const isLastNight = night.date >= getLastNightDate(data.profile, data.now);
   const recentWording = isDaySleeper(data)
-    ? { opening: 'In your last sleep', label: 'Last sleep' }
+    ? { opening: 'Last time', label: 'Last sleep' }
     : { opening: 'Last night', label: 'Last night' };
   const olderWording = { opening: `On your latest logged night (${dateText})`, label: dateText };
   const baselineNights = selectNightsInRange(data.nights, getBaselineRange(night.date));
@@ -99,7 +98,8 @@ function selectRange(data: CoachData, period: RangePeriod, latestNight: Night): 
   const nights = selectNights(offsetDays);
   if (nights.length === 0) return null;
   const earlierNights = selectNights(offsetDays + dayCount);
-  const sparseOpening = `On the ${formatCount(nights.length, 'night')} you logged in ${name},`;
+  const countText = nights.length === 1 ? 'one night' : `${nights.length} nights`;
+  const sparseOpening = `On the ${countText} you logged in ${name},`;
   return {
     nights,
     label: labels[0],

@@ -61,6 +61,7 @@ export function describeSteps(data: CoachData): Record<StepKind, string> {
   const { goalMin } = getSleepNeed(data);
   const { bedtimeTarget, wakeTarget } = profile;
   const plan = computeEveningPlan(bedtimeTarget);
+  const bedtime = suggestBedtime(profile, goalMin);
   const stateTime = (time: ClockTime): string => emphasize(formatter.formatTime(time));
   const stateCutoff = (leadMin: number): string =>
     stateTime(shiftClockTime(bedtimeTarget, -leadMin));
@@ -69,7 +70,7 @@ export function describeSteps(data: CoachData): Record<StepKind, string> {
   return {
     alcohol: `${bedtimeClause} have no alcohol after ${stateCutoff(LEAD_MIN.alcohol)}.`,
     bedroom: `Keep the bedroom dark, quiet and ${emphasize('on the cool side')}. Earplugs and an eye mask are easy things to try.`,
-    bedtime: `Be in bed by ${stateTime(suggestBedtime(profile, goalMin))} to leave room for ${formatDuration(goalMin)} of sleep before ${formatter.formatTime(wakeTarget)}.`,
+    bedtime: `Be in bed by ${stateTime(bedtime)} to leave room for ${formatDuration(goalMin)} of sleep before ${formatter.formatTime(wakeTarget)}.`,
     breathing: `Try the ${emphasize('4-7-8 breathing')} in your routine at ${stateTime(plan.windDown)}.`,
     caffeine: `${bedtimeClause} have your last caffeine by ${stateTime(plan.lastCaffeine)}.`,
     clock: `When you wake, ${emphasize('leave the clock and your phone alone')}, and keep the lights low.`,
@@ -88,6 +89,6 @@ export function describeSteps(data: CoachData): Record<StepKind, string> {
     travelLight: `When you arrive, ${emphasize('eat and sleep on local time')}, and spend time outdoors in daylight.`,
     travelShift: `Before a trip, move your bedtime by ${emphasize('30 to 60 minutes a day')}: earlier to fly east, later to fly west.`,
     wakeTime: `Get up at ${stateTime(wakeTarget)}, on days off too, to keep your body clock steady.`,
-    windDown: `Start winding down at ${stateTime(plan.windDown)}: lower the lights and do something calm.`,
+    windDown: `To be in bed by ${formatter.formatTime(bedtime)}, lower the lights and do something calm from ${stateTime(computeEveningPlan(bedtime).windDown)}.`,
   };
 }

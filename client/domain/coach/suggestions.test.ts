@@ -4,9 +4,12 @@ import { buildCaffeineData, buildCoachData, TODAY } from '@tests/support/coach';
 import { parseQuestion } from './parser/parseQuestion';
 import { SUGGESTED_QUESTIONS, suggestQuestions } from './suggestions';
 
-test.each(Object.entries(SUGGESTED_QUESTIONS))('the %s suggestion has that topic', (topic, text) => {
-  expect(parseQuestion(text).topics[0]).toBe(topic);
-});
+test.each(Object.entries(SUGGESTED_QUESTIONS))(
+  'the %s suggestion has that topic',
+  (topic, text) => {
+    expect(parseQuestion(text).topics[0]).toBe(topic);
+  },
+);
 
 test('a habit with a link to the score is suggested', () => {
   expect(suggestQuestions(buildCaffeineData(), [])).toContain('Is coffee hurting my sleep?');

@@ -64,7 +64,9 @@ function listPersonalTopics(data: CoachData): SuggestedTopic[] {
 
 /** Questions about what stands out in `data`. Topics from the end of `history` come last. */
 export function suggestQuestions(data: CoachData, history: Exchange[]): string[] {
-  const askedTopics = history.slice(-RECENT_EXCHANGE_COUNT).map(({ question }) => question.topics[0]);
+  const askedTopics = history
+    .slice(-RECENT_EXCHANGE_COUNT)
+    .map(({ question }) => question.topics[0]);
   const topics = [...new Set([...listPersonalTopics(data), ...GENERAL_TOPICS])];
   return [
     ...topics.filter((topic) => !askedTopics.includes(topic)),

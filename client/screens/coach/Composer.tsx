@@ -76,6 +76,7 @@ export function Composer({ isBusy, onSend }: ComposerProps): ReactNode {
 const styles = StyleSheet.create({
   composer: {
     marginHorizontal: space.xl,
+    marginTop: space.sm,
     marginBottom: space.md,
     paddingVertical: space.xs,
     paddingRight: space.xs,

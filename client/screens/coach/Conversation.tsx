@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
@@ -58,18 +58,10 @@ function SendingState({ sending }: { sending: Sending }): ReactNode {
   );
 }
 
-function renderMessage({ currentMessage }: { currentMessage: ChatMessage }): ReactElement {
-  return (
-    <>
-      <QuestionBubble text={currentMessage.text} />
-      {currentMessage.content && <ReplyBubble content={currentMessage.content} />}
-    </>
-  );
-}
-
 /** Must be a direct child of `Screen`, so that its layout gives its offset in the window. */
 export function Conversation({ data, history, sending }: ConversationProps): ReactNode {
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const listHeight = useRef(0);
   const [windowOffset, setWindowOffset] = useState(0);
   const tabBarClearance = useBottomInset() + sizes.tabBar;
   const messages = listChatMessages(history.exchanges, sending, data.now);
@@ -80,6 +72,22 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
   function send(text: string): void {
     sending.send(text);
     listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  /** The list is inverted, so an exchange that is taller than it would start out of view. */
+  function revealStart({ nativeEvent }: LayoutChangeEvent): void {
+    const offset = nativeEvent.layout.height - listHeight.current;
+    if (listHeight.current > 0 && offset > 0) listRef.current?.scrollToOffset({ offset });
+  }
+
+  function renderMessage({ currentMessage }: { currentMessage: ChatMessage }): ReactElement {
+    const { _id, text, content } = currentMessage;
+    return (
+      <View onLayout={_id === messages[0]?._id ? revealStart : undefined}>
+        <QuestionBubble text={text} />
+        {content && <ReplyBubble content={content} />}
+      </View>
+    );
   }
 
   return (
@@ -99,6 +107,9 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
         messagesContainerRef={listRef as RefObject<FlatList<ChatMessage>>}
         listProps={{
           contentContainerStyle: styles.list,
+          onLayout({ nativeEvent }) {
+            listHeight.current = nativeEvent.layout.height;
+          },
           initialNumToRender: 4,
           windowSize: 7,
           ListFooterComponent: <EarlierMessages history={history} />,

@@ -107,7 +107,11 @@ export function PayloadDisclosure(): ReactNode {
   return (
     <>
       <BenefitList benefits={SUMMARY} />
-      {data.status === 'ready' ? <PayloadCard data={data.value} /> : <LoadPlaceholder load={data} />}
+      {data.status === 'ready' ? (
+        <PayloadCard data={data.value} />
+      ) : (
+        <LoadPlaceholder load={data} />
+      )}
       <Footnote>
         To count your replies, Duskwell’s server also gets a random ID for this phone and your
         account ID, which is anonymous unless you sign in. Gemini gets neither, and Duskwell’s

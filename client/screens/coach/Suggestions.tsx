@@ -9,6 +9,8 @@ import { Column } from '@/components/layout/Stack';
 import { palette, radius, sizes, space, withAlpha } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
+const COMPACT_QUESTION_COUNT = 3;
+
 interface SuggestionsProps {
   questions: string[];
   onSelect: (question: string) => void;
@@ -56,14 +58,16 @@ export function Welcome(props: SuggestionsProps & { hasNights: boolean }): React
         <AppText variant="heading" role="heading" isCentered>
           Ask about your sleep
         </AppText>
-        <AppText variant={isCompact ? 'detail' : 'body'} color={palette.textSecondary} isCentered>
-          {hasNights
-            ? 'Answers come from your own nights, with one thing to try.'
-            : 'Ask anything now. Once you log a night, answers use your own numbers.'}
-        </AppText>
+        {!isCompact && (
+          <AppText color={palette.textSecondary} isCentered>
+            {hasNights
+              ? 'Answers come from your own nights, with one thing to try.'
+              : 'Ask anything now. Once you log a night, answers use your own numbers.'}
+          </AppText>
+        )}
       </Column>
       <Column gap={space.sm}>
-        {questions.map((question) => (
+        {(isCompact ? questions.slice(0, COMPACT_QUESTION_COUNT) : questions).map((question) => (
           <Touchable
             key={question}
             aria-label={question}
@@ -84,7 +88,7 @@ export function Welcome(props: SuggestionsProps & { hasNights: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  chips: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
   chip: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

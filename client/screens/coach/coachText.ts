@@ -9,7 +9,7 @@ export const FREE_REPLY_COUNT = PLAN_LIMITS.free.cloudRepliesPerWeek;
 
 /** Says where a reply or brief was written. */
 export const MODE_LABELS: Record<CoachMode, { icon: IconName; label: string }> = {
-  device: { icon: 'smartphone', label: 'On this phone' },
+  device: { icon: 'lock', label: 'On this phone' },
   cloud: { icon: 'cloud', label: 'Cloud · Gemini' },
 };
 

@@ -16,7 +16,11 @@ import { useModeSwitch } from '../coach/useModeSwitch';
 
 const DISCLOSURE_TITLE = 'What cloud mode sends';
 
-function CoachRows({ status: { mode, hasConsent, allowance } }: { status: CoachStatus }): ReactNode {
+function CoachRows({
+  status: { mode, hasConsent, allowance },
+}: {
+  status: CoachStatus;
+}): ReactNode {
   const { selectMode, cloudRestriction, consentSheet } = useModeSwitch(hasConsent);
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const formatter = useFormatter();
@@ -24,7 +28,12 @@ function CoachRows({ status: { mode, hasConsent, allowance } }: { status: CoachS
   if (cloudRestriction && mode === 'device') {
     return (
       <RowGroup>
-        <ListRow icon="lock" color={palette.coach} title="On this phone" subtitle={cloudRestriction} />
+        <ListRow
+          icon="lock"
+          color={palette.coach}
+          title="On this phone"
+          subtitle={cloudRestriction}
+        />
       </RowGroup>
     );
   }
@@ -65,7 +74,11 @@ export function CoachSection(): ReactNode {
   return (
     <>
       <SectionHeading title="AI coach" />
-      {load.status === 'ready' ? <CoachRows status={load.value} /> : <LoadPlaceholder load={load} />}
+      {load.status === 'ready' ? (
+        <CoachRows status={load.value} />
+      ) : (
+        <LoadPlaceholder load={load} />
+      )}
     </>
   );
 }

@@ -162,7 +162,8 @@ describe('history', () => {
 
   test('a full month drops its oldest exchange', async () => {
     const app = await startCoach();
-    for (let index = 0; index <= MAX_EXCHANGES_PER_MONTH; index += 1) await app.ask('hi', `${index}`);
+    for (let index = 0; index <= MAX_EXCHANGES_PER_MONTH; index += 1)
+      await app.ask('hi', `${index}`);
     expect((await readStoredDocument(app, JANUARY))[0].id).toBe('1');
   });
 

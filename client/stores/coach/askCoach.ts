@@ -1,4 +1,8 @@
-import { createAnswerPrompt, createPromptNights, parseCloudReply } from '@/domain/coach/cloudPrompt';
+import {
+  createAnswerPrompt,
+  createPromptNights,
+  parseCloudReply,
+} from '@/domain/coach/cloudPrompt';
 import { countRepeats, findOpenQuestion, type Exchange } from '@/domain/coach/exchange';
 import { generateReply } from '@/domain/coach/generateReply';
 import { parseQuestion } from '@/domain/coach/parser/parseQuestion';

@@ -42,7 +42,12 @@ function storeBrief(
         ? { mode: 'cloud', text: toPlainText(parseCloudReply(outcome.text, formatter)) }
         : { mode: 'device', text: generateBriefText(briefContext, variant), ...outcome };
     const createdAt = toTimestamp(services.clock.getCurrentTime());
-    await putItem(transaction, briefCollection, { date: night.date, variant, createdAt, ...content });
+    await putItem(transaction, briefCollection, {
+      date: night.date,
+      variant,
+      createdAt,
+      ...content,
+    });
   });
 }
 

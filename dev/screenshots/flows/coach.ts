@@ -106,6 +106,7 @@ export const flows: ScreenshotFlow[] = [
   {
     scenario: SCENARIOS.empty,
     async run({ page, press, capture, updateSettings, waitForText }) {
+      await waitForText('Log your first night');
       await updateSettings({ storageFault: 'reads' });
       await press('Coach');
       await waitForText('This didn’t load');

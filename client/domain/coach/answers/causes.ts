@@ -18,7 +18,7 @@ export interface Cause {
 }
 
 const SCORE_TERMS: Record<ScoreTermKind, { name: string; steps: StepKind[] }> = {
-  duration: { name: 'sleep under the 8 hours that earn full marks', steps: ['bedtime', 'windDown'] },
+  duration: { name: 'sleeping under 8 hours', steps: ['bedtime', 'windDown'] },
   efficiency: { name: 'time awake in bed', steps: ['screens', 'leaveBed', 'caffeine'] },
   deep: { name: 'a smaller share of deep sleep', steps: ['exercise', 'caffeine'] },
   rem: { name: 'a smaller share of REM', steps: ['alcohol', 'wakeTime'] },
@@ -42,7 +42,7 @@ export function findScoreCause(nights: Night[]): Cause {
   const isEstimate = (kind === 'deep' || kind === 'rem') && hasEstimatedStages(nights);
   const cost = `${formatCount(points, 'point')}${nights.length > 1 ? ' a night' : ''}`;
   return {
-    sentence: `The biggest cost was ${emphasize(name)}${isEstimate ? ' (estimated)' : ''}: ${cost}.`,
+    sentence: `The largest part of the gap to 100 came from ${emphasize(name)}${isEstimate ? ' (estimated)' : ''}: ${cost}.`,
     steps,
   };
 }

@@ -22,7 +22,10 @@ const VITALS_REFERRAL =
 function describeSignals({ nights }: CoachData, kinds: SignalKind[]): string[] {
   return computeSignals(nights)
     .filter(({ kind }) => kinds.includes(kind))
-    .map((signal) => `Your health signals, which cover 30 days, show something to raise with a doctor: ${describeSignal(signal).finding}`);
+    .map(
+      (signal) =>
+        `Your health signals, which cover 30 days, show something to raise with a doctor: ${describeSignal(signal).finding}`,
+    );
 }
 
 /** Null when no night of `scope` has an answer about `symptom`, as with a wearable's nights. */

@@ -65,7 +65,8 @@ const GUIDANCE: Record<MetricTopic, MetricGuidance> = {
   remSleep: {
     explanation:
       'REM is when you dream most, and it supports memory and mood. It makes up about 20 to 25% of sleep, mainly in the last hours.',
-    causes: 'Most REM comes late in your sleep, so short nights cut it first. Alcohol reduces it too.',
+    causes:
+      'Most REM comes late in your sleep, so short nights cut it first. Alcohol reduces it too.',
     steps: ['bedtime', 'alcohol', 'wakeTime'],
   },
 };
@@ -116,8 +117,14 @@ function explainCause(topic: MetricTopic, scope: Scope, data: CoachData): Answer
 export function answerMetric(topic: MetricTopic, { intent, scope, data }: AnswerContext): Answer {
   const { explanation, causes, steps } = GUIDANCE[topic];
   if (!scope) {
-    const isAboutCause = intent === 'why' || intent === 'effect' || intent === 'improve';
-    return { lead: [isAboutCause ? causes : explanation], details: [NO_NIGHTS_NOTE], steps };
+    if (intent === 'status' || intent === 'compare') {
+      return { lead: [NO_NIGHTS_NOTE], details: [explanation], steps };
+    }
+    return {
+      lead: [intent === 'explain' ? explanation : causes],
+      details: [NO_NIGHTS_NOTE],
+      steps,
+    };
   }
 
   const metric = METRICS[topic];

@@ -38,7 +38,8 @@ function findWeakPoint(scope: Scope, data: CoachData): WeakPoint | null {
   for (const { topic, name, steps } of WEAK_POINTS) {
     const { isConcern, sentence } = judgeMetric(topic, scope.nights, data);
     const status = describeMetric(METRICS[topic], { ...scope, reference: null });
-    if (isConcern) return { name: emphasize(name), evidence: [status, sentence], steps: [...steps] };
+    if (isConcern)
+      return { name: emphasize(name), evidence: [status, sentence], steps: [...steps] };
   }
   return null;
 }
@@ -134,7 +135,10 @@ export function answerSleepTips({ scope, data, variant }: AnswerContext): Answer
   if (weakPoint) {
     const introductions = ['The first thing to work on is', 'What holds you back most is'];
     return {
-      lead: [`${selectCyclically(introductions, variant)} ${weakPoint.name}.`, ...weakPoint.evidence],
+      lead: [
+        `${selectCyclically(introductions, variant)} ${weakPoint.name}.`,
+        ...weakPoint.evidence,
+      ],
       details: [scope.caveat],
       steps: weakPoint.steps,
     };
