@@ -1,4 +1,5 @@
 import { warn } from 'firebase-functions/logger';
+import { runInThisContext } from 'node:vm';
 
 import { listGeminiRequests, setGeminiBehavior, startFakeGemini } from '@dev/fakes/fakeGemini';
 
@@ -16,6 +17,9 @@ const PROMPT = {
 let gemini;
 
 beforeAll(async () => {
+  // The SDK reads Node's dispatcher from the global object, which Jest replaces with its own.
+  const dispatcherKey = Symbol.for('undici.globalDispatcher.1');
+  globalThis[dispatcherKey] = runInThisContext('new Headers(), globalThis')[dispatcherKey];
   gemini = await startFakeGemini(0);
 });
 afterAll(() => gemini.close());

@@ -100,6 +100,12 @@ describe('verdicts', () => {
   });
 });
 
+test('a complaint is acknowledged, not called typical', () => {
+  const text = getReplyText('cant sleep');
+  expect(text).toMatch(/^Lying awake is frustrating/);
+  expect(text).not.toContain('typical');
+});
+
 describe('habits', () => {
   test('a link states the difference between the two groups of nights', () => {
     expect(getReplyText('is coffee hurting my sleep', buildCaffeineData())).toContain(

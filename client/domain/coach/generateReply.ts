@@ -80,6 +80,7 @@ function selectAnsweredTopics({ topics }: ParsedQuestion): SleepTopic[] {
   const hasMetric = sleepTopics.some(isMetricTopic);
   return sleepTopics.filter((topic) => {
     if (isMetricTopic(topic)) return !hasFactor;
+    if (topic === 'sleepTips') return sleepTopics.length === 1;
     // The answer about a metric already compares it with the period before.
     return topic !== 'trend' || !hasMetric;
   });

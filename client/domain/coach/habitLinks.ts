@@ -4,13 +4,16 @@ import type { CoachData } from './coachData';
 import { computeDifference, describeDifference, isImprovement, type Metric } from './metrics';
 import { capitalize, emphasize } from './reply';
 import type { NightGroup } from './scope';
-import { computePatterns, type Habit, type Pattern } from '../insights/patterns';
+import {
+  classifyStrength,
+  computePatterns,
+  SIGNIFICANCE_LEVEL,
+  type Habit,
+  type Pattern,
+} from '../insights/patterns';
 import { formatHabitRange } from '../insights/patternText';
 import { computeCorrelationPValue } from '../insights/statistics';
 import { getRoutineDay } from '../time/calendarDate';
-
-const MIN_CORRELATION = 0.2;
-const SIGNIFICANCE_LEVEL = 0.05;
 
 /** A habit's pattern, with its groups of nights applied to any metric. */
 export interface HabitLink {
@@ -65,7 +68,7 @@ export function computeHabitLink(
   const lower = createGroup('lower');
   const higher = createGroup('higher');
   const difference = computeDifference(metric, higher.nights, lower.nights);
-  const isClear = Math.abs(correlation) >= MIN_CORRELATION && correlation * difference > 0;
+  const isClear = classifyStrength(correlation) !== 'none' && correlation * difference > 0;
   const range = formatHabitRange(habit, comparison.higher);
   return {
     habit,

@@ -84,7 +84,7 @@ export function describeSteps(data: CoachData): Record<StepKind, string> {
     nap: `Keep a nap to ${emphasize('20 minutes')}, and finish it by ${stateCutoff(LEAD_MIN.nap)}.`,
     screens: `Put screens away at ${stateTime(plan.screensOff)}, and charge your phone out of reach.`,
     sideSleeping: `Try ${emphasize('sleeping on your side')}, and note any snoring when you log each night.`,
-    snoringCheck: `Snoring is hard to notice yourself, so ${emphasize('ask someone who sleeps near you')}.`,
+    snoringCheck: `If you or someone near you notices snoring, ${emphasize('note it when you log the night')}, and try sleeping on your side.`,
     stretch: `Try the ${emphasize('gentle stretch')} in your routine before bed, and stop if it hurts.`,
     travelLight: `When you arrive, ${emphasize('eat and sleep on local time')}, and spend time outdoors in daylight.`,
     travelShift: `Before a trip, move your bedtime by ${emphasize('30 to 60 minutes a day')}: earlier to fly east, later to fly west.`,

@@ -148,12 +148,13 @@ export function answerHabit(habit: Habit, context: AnswerContext): Answer {
 
   const finding = describeFinding(link, variant);
   // "I feel low" and "how much is fine?" are not answered by a correlation.
+  const isFeeling = habit === 'mood' || habit === 'stress';
   const leadsWithExplanation =
-    intent === 'explain' || intent === 'improve' || (habit === 'mood' && intent !== 'effect');
+    intent === 'explain' || intent === 'improve' || (isFeeling && intent !== 'effect');
   if (leadsWithExplanation) {
     return { lead: [explanation], details: [...loggedAmount, ...finding, note], steps };
   }
-  const needsExplanation = intent === 'why' || link.difference === 0;
+  const needsExplanation = (intent !== 'effect' && period === 'none') || link.difference === 0;
   return {
     lead: [...loggedAmount, ...finding],
     comparison: compareGroups(metric, link.lower, link.higher),

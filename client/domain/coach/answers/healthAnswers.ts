@@ -17,7 +17,7 @@ const SNORING_REFERRAL =
 const VITALS_EXPLANATION =
   'Heart rate drops during sleep, often to 40 to 70 bpm, and blood oxygen mostly stays at 95% or above. Alcohol, illness, stress and late exercise can raise your pulse.';
 const VITALS_REFERRAL =
-  'I can’t say what a reading means for your health, so take any that worries you to a doctor.';
+  'I can’t say what a reading means for your health. Tell a doctor about oxygen under 90%, a racing heart or any reading that worries you.';
 
 function describeSignals({ nights }: CoachData, kinds: SignalKind[]): string[] {
   return computeSignals(nights)

@@ -23,6 +23,8 @@ import type { Scope } from '../scope';
 import { FINDING_STEPS, HABIT_STEPS, type StepKind } from '../steps';
 
 const MIN_PERSISTENT_NIGHT_COUNT = 10;
+const SHORT_NIGHT_NOTE =
+  'One short night does little harm, but a lie-in only partly makes up for many.';
 
 interface MetricGuidance {
   explanation: string;
@@ -38,8 +40,7 @@ const GUIDANCE: Record<MetricTopic, MetricGuidance> = {
     steps: ['bedtime', 'wakeTime'],
   },
   duration: {
-    explanation:
-      'Adults need 7 hours or more on a regular basis, and teenagers 8 to 10. One short night does little harm, but a lie-in only partly makes up for many.',
+    explanation: `Adults need 7 hours or more on a regular basis, and teenagers 8 to 10. ${SHORT_NIGHT_NOTE}`,
     causes: 'Short sleep comes from too little time in bed, or from lying awake in it.',
     steps: ['bedtime', 'windDown'],
   },
@@ -69,6 +70,12 @@ const GUIDANCE: Record<MetricTopic, MetricGuidance> = {
       'Most REM comes late in your sleep, so short nights cut it first. Alcohol reduces it too.',
     steps: ['bedtime', 'alcohol', 'wakeTime'],
   },
+};
+
+/** A complaint such as "can't sleep" has the same codes as a request for these two numbers. */
+const ACKNOWLEDGEMENTS: Partial<Record<MetricTopic, string>> = {
+  latency: 'Lying awake is frustrating, but one bad night does little harm.',
+  awakenings: 'Waking up is frustrating, but one broken night does little harm.',
 };
 
 /** The finding that the morning brief of a one-night `scope` leads with. */
@@ -114,7 +121,8 @@ function explainCause(topic: MetricTopic, scope: Scope, data: CoachData): Answer
   };
 }
 
-export function answerMetric(topic: MetricTopic, { intent, scope, data }: AnswerContext): Answer {
+export function answerMetric(topic: MetricTopic, context: AnswerContext): Answer {
+  const { intent, period, scope, data } = context;
   const { explanation, causes, steps } = GUIDANCE[topic];
   if (!scope) {
     if (intent === 'status' || intent === 'compare') {
@@ -158,6 +166,14 @@ export function answerMetric(topic: MetricTopic, { intent, scope, data }: Answer
         steps,
       };
     case 'status': {
+      const acknowledgement = period === 'none' ? ACKNOWLEDGEMENTS[topic] : undefined;
+      if (acknowledgement) {
+        return {
+          lead: [acknowledgement, describeMetric(metric, scope)],
+          details: [verdict.isConcern ? verdict.sentence : null, causes, caveat, referral],
+          steps: [...new Set<StepKind>(['leaveBed', ...steps])],
+        };
+      }
       const hasChanged = reference && computeDifference(metric, nights, reference.nights) !== 0;
       return {
         lead: status,
@@ -165,6 +181,7 @@ export function answerMetric(topic: MetricTopic, { intent, scope, data }: Answer
         details: [
           topic === 'score' ? describeNightFinding(scope, data) : null,
           topic === 'duration' ? describeShortfall(scope) : null,
+          topic === 'duration' && period === 'none' ? SHORT_NIGHT_NOTE : null,
           caveat,
           referral,
         ],

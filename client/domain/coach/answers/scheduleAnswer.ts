@@ -68,5 +68,9 @@ export function answerSchedule({ intent, period, scope, data }: AnswerContext): 
   const asksForReason = intent === 'why' || intent === 'effect';
   return asksForReason
     ? { lead: [EXPLANATION], details: habits, steps: ['wakeTime', 'light'] }
-    : { lead: habits, steps: ['bedtime', 'wakeTime', 'light'] };
+    : {
+        lead: habits,
+        details: [period === 'none' ? EXPLANATION : null],
+        steps: ['bedtime', 'wakeTime', 'light'],
+      };
 }
