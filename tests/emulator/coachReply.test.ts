@@ -12,8 +12,10 @@ import { startTestApp } from '@tests/support/headlessApp';
 import {
   callFunction,
   createAnonymousUser,
+  createClient,
   createPremiumUser,
   runConcurrently,
+  type Client,
   type User,
 } from './support/clients';
 import { findDocumentPaths, setServerTime, writeDocument } from './support/server';
@@ -28,7 +30,7 @@ function getOutcome(result: CallableResult<'coachReply'>): string {
   return result.data.text === null ? 'allowanceSpent' : 'replied';
 }
 
-async function requestReply(user: User, installationId: string = randomUUID()): Promise<string> {
+async function requestReply(user: Client, installationId: string = randomUUID()): Promise<string> {
   return getOutcome(await callFunction(user, 'coachReply', { installationId, prompt: PROMPT }));
 }
 
@@ -52,6 +54,8 @@ async function askFromPhone(text: string) {
   return { exchange, uid: user.uid, request: services.backend.calls[0].request };
 }
 
+// The emulator starts a process per parallel request, and those starts would stagger the requests.
+beforeAll(() => runConcurrently(10, () => requestReply(createClient())));
 beforeEach(() => setGeminiBehavior(GEMINI_URL, 'reply'));
 
 describe('the free allowance', () => {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { AppText } from '@/components/display/AppText';
@@ -12,6 +12,7 @@ const PLACEHOLDER = 'Ask about your sleep';
 /** The remaining length is shown from here down. */
 const LOW_CHARACTER_COUNT = 40;
 const MAX_INPUT_HEIGHT = 112;
+const MAX_FONT_SCALE = 1.5;
 
 interface ComposerProps {
   /** While true the user can type, but not send. */
@@ -24,6 +25,8 @@ export function Composer({ isBusy, onSend }: ComposerProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const canSend = !isBusy && draft.trim() !== '';
   const remainingLength = MAX_QUESTION_LENGTH - draft.length;
+  // A cleared multiline input can keep the height of its former text.
+  const emptyHeight = sizes.touchTarget * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   function sendDraft(): void {
     if (!canSend) return;
@@ -44,12 +47,12 @@ export function Composer({ isBusy, onSend }: ComposerProps): ReactNode {
         keyboardAppearance="dark"
         placeholderTextColor={palette.textMuted}
         selectionColor={palette.action}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={setDraft}
         onSubmitEditing={sendDraft}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, draft === '' && styles.emptyInput]}
+        style={[styles.input, draft === '' && { height: emptyHeight }]}
       />
       {remainingLength <= LOW_CHARACTER_COUNT && (
         <AppText
@@ -99,8 +102,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // A cleared multiline input can keep the height of its former text.
-  emptyInput: { height: sizes.touchTarget },
   send: {
     alignSelf: 'flex-end',
     width: sizes.touchTarget,

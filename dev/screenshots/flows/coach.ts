@@ -98,6 +98,13 @@ export const flows: ScreenshotFlow[] = [
       await turnOnCloudMode(phone);
       await ask(phone, 'How did I sleep?');
       await phone.capture('premium');
+      for (const refusal of ['burstLimitReached', 'dailyCapReached'] as const) {
+        await phone.page.evaluate((error) => {
+          devControls.services.backend.handlers.coachReply = () => ({ error });
+        }, refusal);
+        await ask(phone, 'Are naps bad?');
+        await phone.capture(`fallback-${refusal}`);
+      }
       await phone.updateSettings({ network: 'pending' });
       await openBrief(phone);
       await phone.capture('brief-upgrading');
