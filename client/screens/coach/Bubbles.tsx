@@ -66,6 +66,7 @@ export function ReplyBubble({ content }: { content: ReplyContent }): ReactNode {
         question.emergencyKind && styles.urgent,
       ]}
     >
+      {fallbackReason && <FallbackNotice reason={fallbackReason} />}
       {reply.paragraphs.map((paragraph, index) => (
         <Fragment key={index}>
           <Paragraph text={paragraph} />
@@ -81,9 +82,7 @@ export function ReplyBubble({ content }: { content: ReplyContent }): ReactNode {
           onPress={openHelplineDirectory}
         />
       )}
-      {fallbackReason ? (
-        <FallbackNotice reason={fallbackReason} />
-      ) : (
+      {!fallbackReason && (
         <Row gap={6}>
           <Icon name={icon} size={12} color={palette.textMuted} />
           <AppText variant="caption" color={palette.textMuted}>
