@@ -9,9 +9,11 @@ import { unavailableBilling } from './services/billing/billing';
 import { systemClock } from './services/clock/clock';
 import { unavailableHealthSource } from './services/health/healthSource';
 import { getPhoneLocale } from './services/locale/phoneLocale';
+import { reloadOnTimeZoneChange } from './services/locale/reloadOnTimeZoneChange';
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
 import { systemShareSheet } from './services/sharing/systemShareSheet';
+import { createSystemWatchConnection } from './services/watch/systemWatchConnection';
 
 const services: AppServices = {
   storage: AsyncStorage,
@@ -23,6 +25,8 @@ const services: AppServices = {
   notifier: localNotifier,
   billing: unavailableBilling,
   healthSource: unavailableHealthSource,
+  watch: createSystemWatchConnection(),
 };
 
+reloadOnTimeZoneChange();
 registerRootComponent(() => createElement(App, { services }));

@@ -9,6 +9,7 @@ import { EarningsToast } from '@/components/rewards/EarningsToast';
 import { palette } from '@/constants/theme';
 import { useDocument } from '@/hooks/useDocuments';
 import { useEnvironmentSync } from '@/hooks/useEnvironmentSync';
+import { useWatchSync } from '@/hooks/useWatch';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { SetupScreen } from '@/screens/onboarding/SetupScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
@@ -24,6 +25,12 @@ import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { StardustScreen } from '@/screens/stardust/StardustScreen';
 import { profileDocument } from '@/stores/profile/profile';
 
+import {
+  ArchetypeScreen,
+  HealthSignalsScreen,
+  PatternsScreen,
+  SleepAgeScreen,
+} from './insightScreens';
 import { createLazyScreen, renderWithSuspense } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -60,6 +67,7 @@ const TASK_OPTIONS: NativeStackNavigationOptions = {
 export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const hasProfile = useDocument(profileDocument) !== null;
   useEnvironmentSync();
+  useWatchSync();
 
   return (
     <NavigationContainer
@@ -72,6 +80,10 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Archetype" component={ArchetypeScreen} />
+            <Stack.Screen name="SleepAge" component={SleepAgeScreen} />
+            <Stack.Screen name="Patterns" component={PatternsScreen} />
+            <Stack.Screen name="HealthSignals" component={HealthSignalsScreen} />
             <Stack.Screen name="Readiness" component={ReadinessScreen} />
             <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Stardust" component={StardustScreen} />
