@@ -5,15 +5,23 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import type { AppServices } from './services/appServices';
+import { createProjectBackend } from './services/backend/projectBackend';
 import { unavailableBilling } from './services/billing/billing';
 import { systemClock } from './services/clock/clock';
+import { phoneConnectivity } from './services/connectivity/phoneConnectivity';
 import { unavailableHealthSource } from './services/health/healthSource';
 import { getPhoneLocale } from './services/locale/phoneLocale';
 import { reloadOnTimeZoneChange } from './services/locale/reloadOnTimeZoneChange';
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
+import { phoneSecureStore } from './services/secureStore/phoneSecureStore';
 import { systemShareSheet } from './services/sharing/systemShareSheet';
 import { createSystemWatchConnection } from './services/watch/systemWatchConnection';
+
+const firebaseProject = {
+  apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+};
 
 const services: AppServices = {
   storage: AsyncStorage,
@@ -24,6 +32,8 @@ const services: AppServices = {
   shareSheet: systemShareSheet,
   notifier: localNotifier,
   billing: unavailableBilling,
+  backend: createProjectBackend(firebaseProject, phoneSecureStore, phoneConnectivity),
+  connectivity: phoneConnectivity,
   healthSource: unavailableHealthSource,
   watch: createSystemWatchConnection(),
 };

@@ -1,5 +1,5 @@
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
-import { onCall, type HttpsFunction } from 'firebase-functions/https';
+import { onCall, type CallableOptions, type HttpsFunction } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import {
@@ -23,8 +23,9 @@ export function createPublicCallable<Name extends CallableName>(
   services: ServerServices,
   name: Name,
   handler: Handler<Name, RequestContext & { caller: Caller | null }>,
+  options: CallableOptions<unknown> = {},
 ): HttpsFunction {
-  return onCall<unknown>(async ({ auth, data }) => {
+  return onCall<unknown>(options, async ({ auth, data }) => {
     const request = parseRequest(CALLABLES[name].request, data);
     const caller = auth ? await loadCaller(services.auth, auth.uid) : null;
     const result = await handler({ ...createContext(services), caller }, request);
@@ -38,9 +39,14 @@ export function createCallable<Name extends CallableName>(
   services: ServerServices,
   name: Name,
   handler: Handler<Name, CallerContext>,
+  options?: CallableOptions<unknown>,
 ): HttpsFunction {
-  return createPublicCallable(services, name, async ({ caller, ...context }, request) =>
-    caller ? handler({ ...context, caller }, request) : { error: 'signInRequired' },
+  return createPublicCallable(
+    services,
+    name,
+    async ({ caller, ...context }, request) =>
+      caller ? handler({ ...context, caller }, request) : { error: 'signInRequired' },
+    options,
   );
 }
 

@@ -14,6 +14,7 @@ import { forfeitBattle } from './battles/forfeitBattle';
 import { getBattleInvite } from './battles/getBattleInvite';
 import { submitScore } from './battles/submitScore';
 import { createCallable, createPublicCallable } from './callable';
+import { coachReply } from './coach/coachReply';
 import { createContext } from './context';
 import { serveInvitePage } from './invitePage/serveInvitePage';
 import type { ServerServices } from './services';
@@ -27,6 +28,9 @@ export function createFunctions(services: ServerServices): ServerFunctions {
   setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 10 });
   return {
     acceptBattle: createCallable(services, 'acceptBattle', acceptBattle),
+    coachReply: createCallable(services, 'coachReply', coachReply, {
+      secrets: services.coach.secrets,
+    }),
     createBattle: createCallable(services, 'createBattle', createBattle),
     declineBattle: createCallable(services, 'declineBattle', declineBattle),
     deleteAccount: createCallable(services, 'deleteAccount', deleteAccount),

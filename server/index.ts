@@ -2,12 +2,14 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { productionCoach } from './coach/productionCoach';
 import { createFunctions } from './createFunctions';
 
 const app = initializeApp();
 
 export const {
   acceptBattle,
+  coachReply,
   createBattle,
   declineBattle,
   deleteAccount,
@@ -21,6 +23,7 @@ export const {
   auth: getAuth(app),
   firestore: getFirestore(app),
   clock: { getCurrentTime: () => new Date() },
+  coach: productionCoach,
   // The app has no billing vendor, so no receipt is valid.
   receiptVerifier: { verifyReceipt: async () => null },
 });

@@ -20,6 +20,10 @@ const REFUSALS: Record<RefusalReason, [code: FunctionsErrorCode, message: string
   nightLocked: ['out-of-range', 'date locked at 12:00 of the following day.'],
   scoreAlreadySubmitted: ['already-exists', 'date already has a different score.'],
   invalidReceipt: ['invalid-argument', 'receipt failed verification.'],
+  dailyCapReached: ['resource-exhausted', "The project's daily cap of free replies is reached."],
+  burstLimitReached: ['resource-exhausted', 'The premium burst limit of replies is reached.'],
+  modelTimeout: ['unavailable', 'Gemini did not answer in time. The reply was refunded.'],
+  modelFailure: ['unavailable', 'Gemini gave no usable text. The reply was refunded.'],
 };
 
 export function createRefusalError(reason: RefusalReason, message?: string): HttpsError {

@@ -3,6 +3,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Entitlement } from '@shared/entitlement';
 
+import type { CoachServices } from './coach/coachModel';
+
 export interface Clock {
   getCurrentTime(): Date;
 }
@@ -17,4 +19,5 @@ export interface ServerServices {
   firestore: Firestore;
   clock: Clock;
   receiptVerifier: ReceiptVerifier;
+  coach: CoachServices;
 }

@@ -6,6 +6,7 @@ import {
   battleSchema,
   battleScoreSchema,
 } from './battles/battle';
+import { COACH_REPLY } from './coach/coachReply';
 import { entitlementSchema } from './entitlement';
 
 export const FUNCTIONS_REGION = 'us-central1';
@@ -73,6 +74,7 @@ const DEFINITIONS = {
     response: entitlementSchema.pick({ premiumUntil: true }),
     refusals: ['invalidReceipt'],
   },
+  coachReply: COACH_REPLY,
   deleteAccount: { request: z.strictObject({}), response: z.null(), refusals: [] },
 } as const;
 

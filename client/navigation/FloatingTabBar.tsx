@@ -14,6 +14,7 @@ import type { TabRoutes } from './routes';
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Today: 'moon',
   Insights: 'bar-chart-2',
+  Coach: 'message-circle',
 };
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {

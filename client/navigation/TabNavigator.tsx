@@ -7,8 +7,10 @@ import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import { InsightsScreen } from './insightScreens';
-import { renderWithSuspense } from './lazyScreen';
+import { createLazyScreen, renderWithSuspense } from './lazyScreen';
 import type { TabRoutes } from './routes';
+
+const CoachScreen = createLazyScreen(() => import('@/screens/coach/CoachScreen'), 'CoachScreen');
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -25,6 +27,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Today" component={DashboardScreen} />
       <Tab.Screen name="Insights" component={InsightsScreen} options={{ freezeOnBlur: true }} />
+      <Tab.Screen name="Coach" component={CoachScreen} />
     </Tab.Navigator>
   );
 }

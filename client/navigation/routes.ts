@@ -6,6 +6,7 @@ import type { CalendarDate } from '@/domain/time/calendarDate';
 export type TabRoutes = {
   Today: undefined;
   Insights: undefined;
+  Coach: undefined;
 };
 
 export type StackRoutes = {

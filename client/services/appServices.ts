@@ -1,7 +1,9 @@
 import type { LocaleSettings } from '@/domain/format/dateFormatter';
 
+import type { Backend } from './backend/backend';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
+import type { Connectivity } from './connectivity/connectivity';
 import type { HealthSource } from './health/healthSource';
 import type { Notifier } from './notifier/notifier';
 import type { DateTimePicker } from './picker/dateTimePicker';
@@ -19,6 +21,8 @@ export interface AppServices {
   shareSheet: ShareSheet;
   notifier: Notifier;
   billing: Billing;
+  backend: Backend;
+  connectivity: Connectivity;
   healthSource: HealthSource;
   watch: WatchConnection;
 }

@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 
 import { buildProject } from './buildProject';
 import { EMULATOR_SUITES } from './settings';
+import { startFakeGemini } from '../fakes/fakeGemini';
 
 const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
@@ -33,6 +34,8 @@ async function runEmulators(command: string[]): Promise<number> {
     ...(hasCommand ? createExecArguments(command) : ['emulators:start']),
     ...['--only', 'auth,firestore,functions', '--project', settings.projectId],
   ];
+
+  await startFakeGemini(settings.geminiPort);
 
   // A second signal makes the CLI exit without stopping Firestore's Java process. So the CLI gets
   // its own process group, which receives one SIGINT however many signals arrive here.

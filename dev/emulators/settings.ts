@@ -15,6 +15,8 @@ export interface EmulatorSettings {
     | 'tasks',
     number
   >;
+  /** The fake Gemini server listens here, on loopback whatever `host` is. */
+  geminiPort: number;
 }
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -39,8 +41,14 @@ export const EMULATOR_SUITES = {
     // Expo inlines this variable, so one setting moves both the emulators and the app.
     host: process.env.EXPO_PUBLIC_EMULATOR_HOST || LOOPBACK_HOST,
     ports: assignPorts(9410),
+    geminiPort: 9418,
   },
-  test: { projectId: 'demo-duskwell-test', host: LOOPBACK_HOST, ports: assignPorts(9420) },
+  test: {
+    projectId: 'demo-duskwell-test',
+    host: LOOPBACK_HOST,
+    ports: assignPorts(9420),
+    geminiPort: 9428,
+  },
 } satisfies Record<string, EmulatorSettings>;
 
 /** The emulator's counterpart of `https://REGION-PROJECT.cloudfunctions.net`. */

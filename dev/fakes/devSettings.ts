@@ -9,6 +9,10 @@ import type { WatchStatus } from '@/services/watch/watchConnection';
 export interface DevSettings {
   clockOffsetMs: number;
   storageFault: 'none' | 'writes' | 'reads';
+  /** `timeout`, `serverFault` and `pending`, which never answers, affect the fake backend only. */
+  network: 'online' | 'offline' | 'timeout' | 'serverFault' | 'pending';
+  /** The dev entry's backend: an emulator suite, the in-memory fake, or no Firebase settings. */
+  backend: 'dev' | 'test' | 'fake' | 'none';
   /** How the app store behaves. `pending` never answers a purchase. */
   billingBehavior: 'succeed' | 'cancel' | 'fail' | 'pending' | 'offline' | 'noOffers';
   /** The subscription on this install. */
@@ -30,6 +34,8 @@ export function createDevSettings(overrides: Partial<DevSettings> = {}): DevSett
   return createStore<DevSettings>(() => ({
     clockOffsetMs: 0,
     storageFault: 'none',
+    network: 'online',
+    backend: 'dev',
     billingBehavior: 'succeed',
     purchase: null,
     restorablePurchase: null,

@@ -3,9 +3,13 @@ import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock';
 import type { DevSettingsStore } from './devSettings';
+import { createFakeBackend, type FakeBackend } from './fakeBackend';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeCoachHandler } from './fakeCoachHandler';
+import { createFakeConnectivity } from './fakeConnectivity';
 import { createFakeHealthSource } from './fakeHealthSource';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
+import { createFakeServer } from './fakeServer';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeWatch, type FakeWatch } from './fakeWatch';
 import { createFaultyStorage } from './faultyStorage';
@@ -14,6 +18,7 @@ export interface FakeServices extends AppServices {
   clock: AdjustableClock;
   notifier: FakeNotifier;
   watch: FakeWatch;
+  backend: FakeBackend;
 }
 
 /** Services that run on Node alone. The dev entry replaces those that a phone can provide. */
@@ -22,6 +27,8 @@ export function createFakeServices(
   storage: KeyValueStorage,
 ): FakeServices {
   const clock = createAdjustableClock(settings);
+  const backend = createFakeBackend(settings, createFakeServer(clock));
+  backend.handlers.coachReply = createFakeCoachHandler(backend.server, clock);
   return {
     clock,
     storage: createFaultyStorage(
@@ -34,6 +41,8 @@ export function createFakeServices(
     shareSheet: createFakeShareSheet(settings),
     notifier: createFakeNotifier(settings),
     billing: createFakeBilling(settings, clock),
+    backend,
+    connectivity: createFakeConnectivity(settings),
     healthSource: createFakeHealthSource(settings),
     watch: createFakeWatch(settings, clock),
   };

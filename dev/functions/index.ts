@@ -9,6 +9,7 @@ import { decodeFakeReceipt } from '@dev/fakes/fakeReceipt';
 import { profileSchema } from '@shared/profile';
 
 import { createAdjustableClock } from './adjustableClock';
+import { devCoach } from './devCoach';
 import { createTestLogin } from './testLogin';
 import { parseRequest } from '../../server/callable';
 import { createFunctions } from '../../server/createFunctions';
@@ -23,11 +24,13 @@ const services: ServerServices = {
   auth: getAuth(app),
   firestore: getFirestore(app),
   clock,
+  coach: devCoach,
   receiptVerifier: { verifyReceipt: async (receipt) => decodeFakeReceipt(receipt) },
 };
 
 export const {
   acceptBattle,
+  coachReply,
   createBattle,
   declineBattle,
   deleteAccount,

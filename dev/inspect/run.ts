@@ -1,10 +1,12 @@
 import { computeInsights } from './computeInsights';
 import { computeNights } from './computeNights';
+import { generateReplies } from './generateReplies';
 import { importFiles } from './importFiles';
 
 const COMMANDS = new Map<string, (paths: string[]) => Promise<unknown>>([
   ['compute-nights', computeNights],
   ['compute-insights', computeInsights],
+  ['generate-replies', generateReplies],
   ['import-files', importFiles],
 ]);
 

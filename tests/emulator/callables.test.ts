@@ -8,6 +8,14 @@ import { callFunction, createClient, createReceipt, createUser } from './support
 const battleId = '0'.repeat(32);
 const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   acceptBattle: { battleId, timeZone: 'UTC' },
+  coachReply: {
+    installationId: randomUUID(),
+    prompt: {
+      task: 'answer',
+      question: { topics: ['score'], intent: 'why', period: 'none' },
+      nights: [],
+    },
+  },
   createBattle: { requestId: randomUUID(), nights: 3, timeZone: 'UTC' },
   declineBattle: { battleId },
   deleteAccount: {},

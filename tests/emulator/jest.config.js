@@ -2,7 +2,10 @@ module.exports = {
   displayName: 'emulator',
   rootDir: '../..',
   roots: ['<rootDir>/tests/emulator'],
-  moduleNameMapper: { '^@(shared|dev|tests)/(.*)$': '<rootDir>/$1/$2' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/client/$1',
+    '^@(shared|dev|tests)/(.*)$': '<rootDir>/$1/$2',
+  },
   setupFilesAfterEnv: ['<rootDir>/tests/emulator/support/setup.ts'],
   // Babel rewrites each read of an EXPO_PUBLIC_ variable into an import of this ES module.
   transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],

@@ -28,6 +28,8 @@ const DOCUMENTS: Record<string, DocumentData> = {
   'profiles/owner': { nickname: 'Robin' },
   'entitlements/owner': { premiumUntil: '2027-07-01T00:00:00Z' },
   'coachUsage/owner': { replyCount: 3 },
+  'coachInstallations/installation': { free: [] },
+  'coachDailyUsage/2027-06-01': { replyCount: 1 },
   'battles/battle': { creatorUid: 'owner', participantUids: ['owner', 'participant'] },
   'enrollments/owner': { battleIds: [] },
   'enrollments/owner/createRequests/request': { battleId: 'battle' },

@@ -19,7 +19,7 @@ import {
 
 export const PATTERN_DAY_COUNT = 30;
 export const MIN_PATTERN_NIGHT_COUNT = 10;
-const SIGNIFICANCE_LEVEL = 0.05;
+export const SIGNIFICANCE_LEVEL = 0.05;
 
 export type Habit = 'exercise' | 'caffeine' | 'stress' | 'mood';
 export type PatternStrength = 'none' | 'weak' | 'moderate' | 'strong';
@@ -141,7 +141,7 @@ function computeCorrelation(points: PatternPoint[]): number | null {
   return hasVariance ? removeFloatError(sampleCorrelation(habitValues, scores)) : null;
 }
 
-function classifyStrength(correlation: number): PatternStrength {
+export function classifyStrength(correlation: number): PatternStrength {
   const magnitude = Math.abs(correlation);
   if (magnitude < 0.2) return 'none';
   if (magnitude < 0.4) return 'weak';

@@ -70,7 +70,7 @@ export function computeTrends(nights: Night[], { period, today, target }: TrendO
 }
 
 /** A long night does not offset a short one. */
-function computeSleepDebt(nights: Night[]): number | null {
+export function computeSleepDebt(nights: Night[]): number | null {
   if (nights.length === 0) return null;
   return sum(nights.map((night) => Math.max(SLEEP_GOAL_MIN - getSleepMinutes(night), 0)));
 }

@@ -5,6 +5,7 @@ import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 
+import { CoachSection } from './CoachSection';
 import { PrivacyRow } from './PrivacyRow';
 import { ProfileSection } from './ProfileSection';
 import { RemindersSection } from './RemindersSection';
@@ -17,6 +18,7 @@ export function AppSettingsScreen(): ReactNode {
       <Entrance>
         <SubscriptionRow />
         <ProfileSection />
+        <CoachSection />
         <RemindersSection />
         <WatchSection />
         <PrivacyRow />
