@@ -37,8 +37,8 @@ export function listComparisonSentences({ night, baseline }: BriefContext): stri
   }
   const reference = describeBaseline(baseline);
   return [
-    `You slept ${sleepTime}, ${compareSleepTime(sleepMin, baseline)} ${reference}.`,
+    `You slept ${sleepTime}. That is ${compareSleepTime(sleepMin, baseline)} ${reference}.`,
     `Your score of ${night.score} is ${compareScore(night.score, baseline)} ${reference}.`,
-    `Against ${reference} of ${formatDuration(baseline.sleepMin)}, you slept ${sleepTime}, which was ${efficiency} of your time in bed.`,
+    `You were asleep for ${efficiency} of your time in bed, and slept ${compareSleepTime(sleepMin, baseline)} ${reference}.`,
   ];
 }

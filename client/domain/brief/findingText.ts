@@ -3,6 +3,7 @@ import { getBedtimeShift, type FindingKind } from './findings';
 import { suggestBedtime } from './suggestedBedtime';
 import { formatDuration } from '../format/duration';
 import { getSleepMinutes, SLEEP_GOAL_MIN } from '../nights/night';
+import { rateNight } from '../nights/rating';
 import { computeEveningPlan } from '../routine/eveningPlan';
 
 export interface FindingText {
@@ -37,7 +38,10 @@ export function describeFinding(kind: FindingKind, context: BriefContext): Findi
       };
     case 'veryShortSleep':
       return {
-        observation: 'Under 6 hours is a short night, whatever the score says.',
+        observation:
+          rateNight(night) === 'short'
+            ? 'Under 6 hours is a short night, whatever the score says.'
+            : 'Under 6 hours is a short night.',
         steps: listMoreSleepSteps(context),
       };
     case 'shortSleep':

@@ -11,6 +11,7 @@ import { generateBriefText, isNewlySaved, type Brief } from '@/domain/brief/brie
 import type { Baseline } from '@/domain/nights/baseline';
 import type { Night } from '@/domain/nights/night';
 import { useAction } from '@/hooks/useAction';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useEnvironment, useFormatter } from '@/hooks/useEnvironment';
 import { useProfile } from '@/hooks/useProfile';
 import { regenerateBrief, upgradeBrief } from '@/stores/nights/regenerateBrief';
@@ -38,6 +39,8 @@ export function BriefCard({ night, baseline, storedBrief }: BriefCardProps): Rea
   const isNew = useEnvironment(({ now }) => isNewlySaved(night, now));
   const isWaiting = cloudStatus !== null && (regeneration.isPending || upgrade.isPending);
 
+  useChangeAnnouncement(storedBrief?.text);
+
   // A free user spends the allowance only by asking.
   const shouldUpgrade = cloudStatus !== null && !allowance && isNew && !storedBrief;
   const startUpgrade = useEffectEvent(() => upgrade.run(briefContext));
@@ -58,7 +61,7 @@ export function BriefCard({ night, baseline, storedBrief }: BriefCardProps): Rea
           {MODE_LABELS[storedBrief?.mode ?? 'device'].label}
         </AppText>
       </Row>
-      <AppText testID="brief-text" aria-live="polite">
+      <AppText testID="brief-text">
         {storedBrief?.text ?? generateBriefText(briefContext, 0)}
       </AppText>
       {storedBrief?.fallbackReason && !isWaiting && (
@@ -67,7 +70,7 @@ export function BriefCard({ night, baseline, storedBrief }: BriefCardProps): Rea
       {isWaiting ? (
         <Row>
           <ActivityIndicator size="small" color={palette.coach} />
-          <AppText variant="detail" color={palette.textSecondary} aria-live="polite">
+          <AppText variant="detail" color={palette.textSecondary}>
             Asking the cloud coach…
           </AppText>
         </Row>
