@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 
 import { ImportError } from '@/domain/imports/files/importError';
 import { readImportFiles, type ImportFile } from '@/domain/imports/files/readImportFiles';
@@ -14,10 +13,9 @@ import { runSteps } from '@/domain/imports/steps';
  * so the same files always give the same value.
  */
 export async function importFiles(paths: string[]): Promise<unknown> {
-  const stepOptions = { yieldToUi: () => setImmediate() };
-  const batch = await readImportFiles(await Promise.all(paths.map(openFile)), stepOptions);
+  const batch = await readImportFiles(await Promise.all(paths.map(openFile)));
   const planning = planImport(batch, { storedNights: [], now: new Date(), createId: randomUUID });
-  const { newNights, skippedRecords } = await runSteps(planning, stepOptions);
+  const { newNights, skippedRecords } = await runSteps(planning);
   return { nights: newNights.map((night) => nightDataSchema.parse(night)), skippedRecords };
 }
 

@@ -1,3 +1,4 @@
+import { completeSteps } from '../imports/steps';
 import Papa from 'papaparse';
 
 import { buildNight, buildNights } from '@tests/support/builders';
@@ -5,8 +6,8 @@ import { buildNight, buildNights } from '@tests/support/builders';
 import { formatNightsCsv } from './nightsCsv';
 import { planImport } from '../imports/importPlan';
 import { nightDataSchema } from '../imports/nightBatch';
-import { completeSteps, listSkipReasons, readTexts } from '../imports/testing/builders';
-import { FITBIT_LOG } from '../imports/testing/fixtures';
+import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
+import { FITBIT_LOG } from '@tests/support/importFixtures';
 
 const FITBIT_TEXT = JSON.stringify([FITBIT_LOG]);
 const SOURCE_NAMES = ['=SUM(A1)', '+1', '-1', '@name', "'=quoted", '=a\nb'];

@@ -8,7 +8,7 @@ import {
   buildSession,
   listSkipReasons,
   WATCH_SAMPLES,
-} from './testing/builders';
+} from '@tests/support/importBuilders';
 import { getSleepMinutes, getTimeInBedMinutes } from '../nights/night';
 
 describe('split nights', () => {

@@ -1,3 +1,4 @@
+import { completeSteps } from './steps';
 import { buildNight } from '@tests/support/builders';
 
 import { planImport } from './importPlan';
@@ -5,9 +6,8 @@ import {
   assembleBatch,
   buildSample,
   buildSession,
-  completeSteps,
   listSkipReasons,
-} from './testing/builders';
+} from '@tests/support/importBuilders';
 
 const EMPTY_PLAN = {
   newNights: [],

@@ -5,7 +5,7 @@ import {
   buildSample,
   buildSession,
   WATCH_SAMPLES,
-} from './testing/builders';
+} from '@tests/support/importBuilders';
 import { getSleepMinutes } from '../nights/night';
 
 describe('stage samples', () => {

@@ -5,10 +5,14 @@ import type { RecordedInstant } from './recordedInstant';
 /** `asleep` is sleep of an unknown stage. */
 export type SleepStage = 'awake' | 'asleep' | 'light' | 'deep' | 'rem';
 
-export interface StageInterval {
-  stage: SleepStage;
+/** Milliseconds since the epoch. */
+export interface TimeWindow {
   startMs: number;
   endMs: number;
+}
+
+export interface StageInterval extends TimeWindow {
+  stage: SleepStage;
 }
 
 /** Minutes may be fractional. `deepMin` and `remMin` are absent when they were not measured. */

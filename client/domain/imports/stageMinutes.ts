@@ -3,9 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { roundHalfUp } from '../math';
 import type { SleepTotals, StageInterval } from './sleepSession';
 import type { Night, StageMinutes } from '../nights/night';
-
-const ESTIMATED_DEEP_FRACTION = 0.18;
-const ESTIMATED_REM_FRACTION = 0.22;
+import { splitSleepMinutes, TYPICAL_STAGE_PERCENTS } from '../nights/stageEstimate';
 
 /** A timeline without any REM comes from a source that does not measure stages. */
 export function sumTimeline(timeline: StageInterval[]): SleepTotals {
@@ -36,16 +34,16 @@ export function computeStageMinutes(
   timeInBedMin: number,
 ): StageMinutes & Pick<Night, 'stagesEstimated'> {
   const sleepMin = Math.min(roundHalfUp(totals.sleepMin), timeInBedMin);
-  const measured = totals.deepMin === undefined || totals.remMin === undefined ? null : totals;
-  const exactDeepMin = measured?.deepMin ?? sleepMin * ESTIMATED_DEEP_FRACTION;
-  const exactRemMin = measured?.remMin ?? sleepMin * ESTIMATED_REM_FRACTION;
-  const deepMin = Math.min(roundHalfUp(exactDeepMin), sleepMin);
-  const remMin = Math.min(roundHalfUp(exactRemMin), sleepMin - deepMin);
-  return {
-    awakeMin: timeInBedMin - sleepMin,
-    lightMin: sleepMin - deepMin - remMin,
-    deepMin,
-    remMin,
-    stagesEstimated: measured === null,
-  };
+  const awakeMin = timeInBedMin - sleepMin;
+  if (totals.deepMin === undefined || totals.remMin === undefined) {
+    return {
+      awakeMin,
+      ...splitSleepMinutes(sleepMin, TYPICAL_STAGE_PERCENTS),
+      stagesEstimated: true,
+    };
+  }
+  const deepMin = Math.min(roundHalfUp(totals.deepMin), sleepMin);
+  const remMin = Math.min(roundHalfUp(totals.remMin), sleepMin - deepMin);
+  const lightMin = sleepMin - deepMin - remMin;
+  return { awakeMin, lightMin, deepMin, remMin, stagesEstimated: false };
 }

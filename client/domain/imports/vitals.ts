@@ -2,7 +2,7 @@ import { roundHalfUp } from '../math';
 import { getDurationMinutes, type SleepSession } from './sleepSession';
 import type { Night } from '../nights/night';
 
-type VitalName = 'hrAvg' | 'spo2Avg' | 'spo2Min';
+export type VitalName = 'hrAvg' | 'spo2Avg' | 'spo2Min';
 
 /** Vendors write 0 or 255 for "no reading", so a value outside its range was not measured. */
 const OXYGEN_RANGE = { minimum: 50, maximum: 100 };
@@ -34,10 +34,14 @@ export function fillMissingVitals(session: SleepSession, duplicate: SleepSession
   };
 }
 
+export function isPlausibleVital(name: VitalName, value: number): boolean {
+  const { minimum, maximum } = PLAUSIBLE_RANGES[name];
+  return value >= minimum && value <= maximum;
+}
+
 function getVital(session: SleepSession, name: VitalName): number | undefined {
   const value = session[name];
-  const { minimum, maximum } = PLAUSIBLE_RANGES[name];
-  return value !== undefined && value >= minimum && value <= maximum ? value : undefined;
+  return value !== undefined && isPlausibleVital(name, value) ? value : undefined;
 }
 
 function computeWeightedMean(sessions: SleepSession[], name: VitalName): number | null {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { roundHalfUp } from '../math';
 import {
   awakeningsSchema,
   computeEfficiency,
@@ -11,6 +10,7 @@ import {
 import { isUnrested } from './rating';
 import { computeScore } from './score';
 import { findTimeInBedError, resolveSleepPeriod, type TimeInBedError } from './sleepPeriod';
+import { splitSleepMinutes, TYPICAL_STAGE_PERCENTS } from './stageEstimate';
 import { calendarDateSchema, toCalendarDate } from '../time/calendarDate';
 import { clockTimeSchema } from '../time/clockTime';
 import { getElapsedMinutes, toTimestamp } from '../time/timestamp';
@@ -82,9 +82,10 @@ function estimateSleepStages(
   restfulness: number,
 ): Omit<StageMinutes, 'awakeMin'> {
   const percentAdjustment = 1.5 * (restfulness - 3);
-  const deepMin = roundHalfUp((sleepMin * (18 + percentAdjustment)) / 100);
-  const remMin = roundHalfUp((sleepMin * (22 + percentAdjustment)) / 100);
-  return { lightMin: sleepMin - deepMin - remMin, deepMin, remMin };
+  return splitSleepMinutes(sleepMin, {
+    deepPercent: TYPICAL_STAGE_PERCENTS.deepPercent + percentAdjustment,
+    remPercent: TYPICAL_STAGE_PERCENTS.remPercent + percentAdjustment,
+  });
 }
 
 function estimateVitals(input: ManualNightInput): Pick<Night, 'hrAvg' | 'spo2Avg' | 'spo2Min'> {

@@ -49,6 +49,7 @@ export const nightSchema = z.object({
 });
 
 export type Night = z.infer<typeof nightSchema>;
+export type Feelings = Pick<Night, 'restfulness' | 'snoring' | 'racingHeart'>;
 export type StageMinutes = Pick<Night, 'awakeMin' | 'lightMin' | 'deepMin' | 'remMin'>;
 
 export function getSleepMinutes(stages: StageMinutes): number {

@@ -1,6 +1,6 @@
 import { listDates } from '../../time/calendarDate';
-import { listSkipReasons, readTexts } from '../testing/builders';
-import { CSV_FIXTURES } from '../testing/fixtures';
+import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
+import { CSV_FIXTURES } from '@tests/support/importFixtures';
 
 const VARIANTS = {
   'CRLF line ends': (text) => text.replaceAll('\n', '\r\n'),

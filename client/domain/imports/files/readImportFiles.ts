@@ -33,7 +33,7 @@ const READING_SHARE = 0.6;
  */
 export async function readImportFiles(
   files: ImportFile[],
-  options: StepOptions,
+  options?: StepOptions,
 ): Promise<NightBatch> {
   files.forEach(checkNameAndSize);
   const textFiles: TextFile[] = [];

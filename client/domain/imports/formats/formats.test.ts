@@ -1,6 +1,6 @@
 import { getSleepMinutes } from '../../nights/night';
-import { listSkipReasons, readTexts } from '../testing/builders';
-import { CSV_FIXTURES, FITBIT_LOG, GARMIN_RECORD } from '../testing/fixtures';
+import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
+import { CSV_FIXTURES, FITBIT_LOG, GARMIN_RECORD } from '@tests/support/importFixtures';
 
 function readCsv(...fixtures) {
   return readTexts(...fixtures.map((rows) => rows.join('\n')));

@@ -1,18 +1,12 @@
-import { assembleNights } from '../assembleNights';
-import { parseDateTime } from '../files/dateTimeText';
-import { readImportFiles, type ImportFile } from '../files/readImportFiles';
-import type { NightBatch, NightData, SkipReason } from '../nightBatch';
-import type { RecordedInstant } from '../recordedInstant';
-import type { SleepSession, SleepStage, StageInterval } from '../sleepSession';
-import type { Steps } from '../steps';
+import { assembleNights } from '@/domain/imports/assembleNights';
+import { parseDateTime } from '@/domain/imports/files/dateTimeText';
+import { readImportFiles, type ImportFile } from '@/domain/imports/files/readImportFiles';
+import type { NightBatch, NightData, SkipReason } from '@/domain/imports/nightBatch';
+import type { RecordedInstant } from '@/domain/imports/recordedInstant';
+import type { SleepSession, SleepStage, StageInterval } from '@/domain/imports/sleepSession';
+import { completeSteps } from '@/domain/imports/steps';
 
 export const STEP_OPTIONS = { yieldToUi: (): Promise<void> => Promise.resolve() };
-
-export function completeSteps<Result>(steps: Steps<Result>): Result {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
 
 /** `time` is a date and time, or a clock time in the night that ends on 2026-06-09. */
 export function buildInstant(time: string): RecordedInstant {
