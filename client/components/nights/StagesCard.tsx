@@ -22,7 +22,7 @@ export function StagesCard({ night }: { night: Night }): ReactNode {
         <AppText variant="overline" color={palette.textSecondary}>
           Sleep stages
         </AppText>
-        <Badge label={sourceLabel} />
+        <Badge label={sourceLabel} color={night.stagesEstimated ? undefined : palette.success} />
       </Row>
       <StageBar stages={night} />
       <Row isSpread style={styles.legend}>

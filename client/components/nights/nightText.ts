@@ -30,6 +30,18 @@ export const SLEEP_STAGES: { key: keyof StageMinutes; label: string }[] = [
   { key: 'remMin', label: 'REM' },
 ];
 
+/** Which of the night's figures were measured, and which are estimates. */
+export function describeProvenance(night: Night): string {
+  if (night.source === 'manual') {
+    return 'Stages, heart rate and oxygen are estimated from your answers. They are not measurements, and not medical advice.';
+  }
+  const origin = `Measured by ${night.sourceName ?? 'your wearable'}${night.edited ? ', then edited by you' : ''}.`;
+  const estimateNote = night.stagesEstimated
+    ? ' The stages are estimated from your time asleep.'
+    : '';
+  return `${origin}${estimateNote} Wearables can be wrong, and this is not medical advice.`;
+}
+
 /** "23:00 – 07:00", at the clock times where the user slept. */
 export function formatSleepPeriod(night: Night, { formatTime }: DateFormatter): string {
   const { bedTime, wakeTime } = getSleepTimes(night);

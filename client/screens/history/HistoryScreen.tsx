@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { IconButton } from '@/components/controls/IconButton';
+import { AppText } from '@/components/display/AppText';
 import { SectionHeading } from '@/components/display/Headings';
 import { DuskCard } from '@/components/feedback/DuskCard';
 import { LoadPlaceholder } from '@/components/feedback/LoadPlaceholder';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { Screen, useBottomInset } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { NightRow } from '@/components/nights/NightRow';
 import { PremiumPrompt } from '@/components/premium/PremiumPrompt';
-import { space } from '@/constants/theme';
+import { sizes, space } from '@/constants/theme';
 import { formatCount } from '@/domain/format/count';
 import type { Night } from '@/domain/nights/night';
 import { useFormatter } from '@/hooks/useEnvironment';
@@ -62,6 +63,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
           message="Each night you log appears here, with its score and review."
         >
           <ActionButton label="Log last night" onPress={openWizard} />
+          <ActionButton
+            label="Import from another tracker"
+            variant="plain"
+            onPress={() => navigation.navigate('Import', { origin: 'files' })}
+          />
         </DuskCard>
       )}
       {lockedCount > 0 && (
@@ -73,10 +79,20 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
     </Column>
   );
 
-  const addButton = <IconButton icon="plus" label="Log a night" onPress={openWizard} />;
+  const headerButtons = (
+    <Row>
+      <IconButton icon="share" label="Export CSV" onPress={() => navigation.navigate('Export')} />
+      <IconButton icon="plus" label="Log a night" onPress={openWizard} />
+    </Row>
+  );
+  const title = (
+    <AppText variant="headline" role="heading" style={styles.title}>
+      History
+    </AppText>
+  );
 
   return (
-    <Screen isScrollable={false} header={<NavigationBar title="History" trailing={addButton} />}>
+    <Screen isScrollable={false} header={<NavigationBar center={title} trailing={headerButtons} />}>
       <FlashList
         testID="history-list"
         data={items}
@@ -102,6 +118,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
 }
 
 const styles = StyleSheet.create({
+  // Offsets the second header button, which keeps the title centred.
+  title: { marginLeft: sizes.touchTarget + space.sm },
   item: { paddingBottom: space.sm },
   footer: { paddingTop: space.xs },
 });

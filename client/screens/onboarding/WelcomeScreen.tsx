@@ -33,7 +33,7 @@ const BENEFITS: Benefit[] = [
 ];
 
 /** The height that the text and buttons need; the illustration takes the rest. */
-const CONTENT_HEIGHT = 430;
+const CONTENT_HEIGHT = 478;
 const MIN_SCENE_HEIGHT = 150;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
@@ -55,6 +55,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       </ScrollView>
       <Column gap={space.xs} style={[styles.footer, { paddingBottom }]}>
         <ActionButton label="Get started" onPress={() => navigation.navigate('Setup')} />
+        <ActionButton
+          label="Restore a backup"
+          variant="plain"
+          onPress={() => navigation.navigate('Restore')}
+        />
       </Column>
     </View>
   );

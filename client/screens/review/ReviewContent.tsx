@@ -8,7 +8,7 @@ import { Footnote, SectionHeading } from '@/components/display/Headings';
 import { Entrance } from '@/components/layout/Entrance';
 import { Row } from '@/components/layout/Stack';
 import { FeelingRows } from '@/components/nights/FeelingRows';
-import { formatSleepPeriod } from '@/components/nights/nightText';
+import { describeProvenance, formatSleepPeriod } from '@/components/nights/nightText';
 import { StagesCard } from '@/components/nights/StagesCard';
 import { VitalTiles } from '@/components/nights/VitalTiles';
 import { palette, space } from '@/constants/theme';
@@ -19,6 +19,7 @@ import { getSleepMinutes, type Night } from '@/domain/nights/night';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 import { BriefCard } from './BriefCard';
+import { HypnogramCard } from './HypnogramCard';
 import { ScoreGauge } from './ScoreGauge';
 import { ScoreTermsCard } from './ScoreTermsCard';
 
@@ -37,6 +38,7 @@ interface ReviewContentProps {
 export function ReviewContent({ review, onDelete }: ReviewContentProps): ReactNode {
   const { night, baseline, storedBrief, earnedStardust } = review;
   const formatter = useFormatter();
+  const hasFeelings = (night.restfulness ?? night.snoring ?? night.racingHeart) !== null;
   return (
     <>
       <Entrance style={styles.hero}>
@@ -49,8 +51,15 @@ export function ReviewContent({ review, onDelete }: ReviewContentProps): ReactNo
             <Badge icon="sparkle" label={`+${earnedStardust}`} color={palette.stardust} />
           )}
         </Row>
+        {night.source === 'watch' && (
+          <Badge
+            icon="watch"
+            label={`${night.sourceName ?? 'Wearable'}${night.edited ? ' · edited' : ''}`}
+          />
+        )}
       </Entrance>
       <Entrance index={1}>
+        <HypnogramCard night={night} />
         <StagesCard night={night} />
         <VitalTiles night={night} />
       </Entrance>
@@ -60,18 +69,13 @@ export function ReviewContent({ review, onDelete }: ReviewContentProps): ReactNo
       <Entrance index={3}>
         <SectionHeading title="What made your score" />
         <ScoreTermsCard night={night} />
-        {night.restfulness !== null && (
+        {hasFeelings && (
           <>
             <SectionHeading title="How you felt" />
             <FeelingRows night={night} />
           </>
         )}
-        {night.hrEstimated && (
-          <Footnote>
-            Stages, heart rate and oxygen are estimated from your answers. They are not
-            measurements, and not medical advice.
-          </Footnote>
-        )}
+        <Footnote>{describeProvenance(night)}</Footnote>
         <ActionButton
           label="Delete this night"
           variant="destructive"

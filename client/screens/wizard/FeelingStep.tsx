@@ -5,6 +5,7 @@ import { FieldCard } from '@/components/controls/FieldCard';
 import { RatingField } from '@/components/controls/RatingField';
 import { PageHeading } from '@/components/display/Headings';
 import { RESTFULNESS_NAMES } from '@/components/nights/nightText';
+import type { Feelings } from '@/domain/nights/night';
 
 import type { WizardStepProps } from './useWizardForm';
 
@@ -13,21 +14,33 @@ const NO_OR_YES = [
   { value: true, label: 'Yes' },
 ];
 
-export function FeelingStep({ input, onChange }: WizardStepProps): ReactNode {
+interface FeelingStepProps extends Pick<WizardStepProps, 'onChange'> {
+  feelings: Feelings;
+  isMeasured: boolean;
+}
+
+export function FeelingStep({ feelings, isMeasured, onChange }: FeelingStepProps): ReactNode {
   return (
     <>
-      <PageHeading title="How do you feel?" subtitle="Your answers shape the estimates." />
+      <PageHeading
+        title="How do you feel?"
+        subtitle={
+          isMeasured
+            ? 'Optional. The measurements stay as they are.'
+            : 'Your answers shape the estimates.'
+        }
+      />
       <RatingField
         label="Restfulness"
         ratingNames={RESTFULNESS_NAMES}
-        value={input.restfulness}
+        value={feelings.restfulness}
         onChange={(restfulness) => onChange({ restfulness })}
       />
       <FieldCard label="Snoring or disturbed breathing?" hint="Noticed by you or someone nearby.">
         <ChoiceGroup
           label="Snoring"
           choices={NO_OR_YES}
-          value={input.snoring}
+          value={feelings.snoring}
           onChange={(snoring) => onChange({ snoring })}
         />
       </FieldCard>
@@ -35,7 +48,7 @@ export function FeelingStep({ input, onChange }: WizardStepProps): ReactNode {
         <ChoiceGroup
           label="Racing heart"
           choices={NO_OR_YES}
-          value={input.racingHeart}
+          value={feelings.racingHeart}
           onChange={(racingHeart) => onChange({ racingHeart })}
         />
       </FieldCard>

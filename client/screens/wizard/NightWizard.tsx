@@ -100,9 +100,15 @@ export function NightWizard({ defaultInput, originalNight }: NightWizardProps): 
             <TimesStep {...stepProps} originalNight={originalNight} isInvalid={Boolean(error)} />
           )}
           {step === 'wakefulness' && <WakefulnessStep {...stepProps} />}
-          {step === 'feeling' && <FeelingStep {...stepProps} />}
+          {step === 'feeling' && (
+            <FeelingStep
+              feelings={form.feelings}
+              isMeasured={form.night?.source === 'watch'}
+              onChange={form.applyChanges}
+            />
+          )}
           {step === 'summary' && form.night && (
-            <SummaryStep input={form.input} night={form.night} onEditStep={flow.setStepIndex} />
+            <SummaryStep night={form.night} onEditStep={flow.setStepIndex} />
           )}
         </Entrance>
       </Screen>

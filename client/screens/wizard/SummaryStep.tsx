@@ -3,28 +3,38 @@ import type { ReactNode } from 'react';
 import { Footnote, PageHeading } from '@/components/display/Headings';
 import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
-import { formatSleepPeriod, RESTFULNESS_NAMES } from '@/components/nights/nightText';
+import {
+  describeProvenance,
+  formatSleepPeriod,
+  RESTFULNESS_NAMES,
+} from '@/components/nights/nightText';
 import { StagesCard } from '@/components/nights/StagesCard';
 import { VitalTiles } from '@/components/nights/VitalTiles';
 import { palette } from '@/constants/theme';
 import { formatCount } from '@/domain/format/count';
 import { formatDuration } from '@/domain/format/duration';
-import type { ManualNightInput } from '@/domain/nights/manualNight';
 import { getSleepMinutes, type Night } from '@/domain/nights/night';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 interface SummaryStepProps {
-  input: ManualNightInput;
   night: Night;
   onEditStep: (stepIndex: number) => void;
 }
 
-export function SummaryStep({ input, night, onEditStep }: SummaryStepProps): ReactNode {
+/** Omits a question that has no answer. */
+function describeSymptoms({ snoring, racingHeart }: Night): string | undefined {
+  const text = [
+    snoring !== null && (snoring ? 'snoring' : 'no snoring'),
+    racingHeart !== null && (racingHeart ? 'racing heart' : 'no racing heart'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return text === '' ? undefined : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function SummaryStep({ night, onEditStep }: SummaryStepProps): ReactNode {
   const formatter = useFormatter();
-  const symptoms = [
-    input.snoring ? 'Snoring' : 'No snoring',
-    input.racingHeart ? 'racing heart' : 'no racing heart',
-  ];
+  const { restfulness } = night;
   return (
     <>
       <PageHeading
@@ -48,14 +58,22 @@ export function SummaryStep({ input, night, onEditStep }: SummaryStepProps): Rea
         <ListRow
           icon="smile"
           color={palette.success}
-          title={`${RESTFULNESS_NAMES[input.restfulness - 1]}, ${input.restfulness} of 5`}
-          subtitle={symptoms.join(', ')}
+          title={
+            restfulness === null
+              ? 'Add how you felt'
+              : `${RESTFULNESS_NAMES[restfulness - 1]}, ${restfulness} of 5`
+          }
+          subtitle={describeSymptoms(night)}
           onPress={() => onEditStep(2)}
         />
       </RowGroup>
       <StagesCard night={night} />
       <VitalTiles night={night} />
-      <Footnote>These are estimates from your answers, not measurements.</Footnote>
+      <Footnote>
+        {night.source === 'manual'
+          ? 'These are estimates from your answers, not measurements.'
+          : describeProvenance(night)}
+      </Footnote>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useFormState, useWatch, type FieldPath } from 'react-hook-form';
 
 import { NIGHT_ERROR_MESSAGES } from '@/components/nights/nightText';
+import { computeEditedNight } from '@/domain/nights/editedNight';
 import {
   computeManualNight,
   manualNightInputSchema,
@@ -10,7 +11,7 @@ import {
   type ManualNightInput,
   type ManualNightResult,
 } from '@/domain/nights/manualNight';
-import type { Night } from '@/domain/nights/night';
+import type { Feelings, Night } from '@/domain/nights/night';
 import { useAppContext } from '@/hooks/useAppContext';
 
 type FieldName = FieldPath<ManualNightInput>;
@@ -22,6 +23,8 @@ export interface WizardStepProps {
 
 interface WizardForm {
   input: ManualNightInput;
+  /** For a measured night, an answer is null until the user gives it. */
+  feelings: Feelings;
   isDirty: boolean;
   /** The night that `input` describes, or null while it is invalid. */
   night: Night | null;
@@ -44,9 +47,16 @@ const ERROR_FIELDS: Record<ManualNightError, FieldName> = {
 export function useWizardForm(defaultValues: ManualNightInput, originalNight?: Night): WizardForm {
   const { clock, createId } = useAppContext().services;
   const [id] = useState(() => originalNight?.id ?? createId());
+  const [answers, setAnswers] = useState<Partial<ManualNightInput>>({});
+  const measuredNight = originalNight?.source === 'watch' ? originalNight : undefined;
+  const { restfulness, snoring, racingHeart } = { ...(measuredNight ?? defaultValues), ...answers };
+  const feelings = { restfulness, snoring, racingHeart };
 
   function computeNight(input: ManualNightInput): ManualNightResult {
-    return computeManualNight(input, { id, now: clock.getCurrentTime(), originalNight });
+    const now = clock.getCurrentTime();
+    return measuredNight
+      ? computeEditedNight(input, { originalNight: measuredNight, feelings, now })
+      : computeManualNight(input, { id, now, originalNight });
   }
 
   const schema = manualNightInputSchema.superRefine((values, context) => {
@@ -63,9 +73,11 @@ export function useWizardForm(defaultValues: ManualNightInput, originalNight?: N
 
   return {
     input,
+    feelings,
     isDirty,
     night: 'night' in result ? result.night : null,
     applyChanges(changes) {
+      setAnswers({ ...answers, ...changes });
       form.setValues({ ...form.getValues(), ...changes }, { shouldDirty: true });
       void form.trigger();
     },

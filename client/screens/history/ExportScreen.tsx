@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/controls/ActionButton';
+import { Footnote } from '@/components/display/Headings';
+import { Banner } from '@/components/feedback/Banner';
+import { DuskCard } from '@/components/feedback/DuskCard';
+import { LoadPlaceholder } from '@/components/feedback/LoadPlaceholder';
+import { Entrance } from '@/components/layout/Entrance';
+import { ListRow } from '@/components/layout/ListRow';
+import { NavigationBar } from '@/components/layout/NavigationBar';
+import { RowGroup } from '@/components/layout/RowGroup';
+import { Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
+import { PremiumPrompt } from '@/components/premium/PremiumPrompt';
+import { palette } from '@/constants/theme';
+import { formatCount } from '@/domain/format/count';
+import { getMonthKey, toCalendarDate } from '@/domain/time/calendarDate';
+import { useAction } from '@/hooks/useAction';
+import { useLazyDocument } from '@/hooks/useDocuments';
+import { useEnvironment, useFormatter } from '@/hooks/useEnvironment';
+import { useNightCount } from '@/hooks/useNights';
+import { usePlan } from '@/hooks/usePlan';
+import type { ScreenProps } from '@/navigation/routes';
+import { exportNights } from '@/stores/imports/exportNights';
+import { countRemainingExports, exportUsageDocument } from '@/stores/imports/exportUsage';
+
+const HEADER = <NavigationBar title="Export" />;
+
+export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
+  const nightCount = useNightCount();
+  const plan = usePlan();
+  const month = useEnvironment(({ now }) => getMonthKey(toCalendarDate(now)));
+  const monthText = useFormatter().formatMonth(month);
+  const usage = useLazyDocument(exportUsageDocument);
+  const sharing = useAction(exportNights);
+
+  if (usage.status !== 'ready') {
+    return (
+      <Screen header={HEADER}>
+        <LoadPlaceholder load={usage} />
+      </Screen>
+    );
+  }
+  if (nightCount === 0) {
+    return (
+      <Screen header={HEADER}>
+        <DuskCard title="Nothing to export yet" message="Each night you log becomes one row.">
+          <ActionButton label="Log last night" onPress={() => navigation.navigate('NightWizard')} />
+        </DuskCard>
+      </Screen>
+    );
+  }
+
+  const remainingCount = countRemainingExports(usage.value, plan, month);
+  // The export is counted before the share sheet opens.
+  const isLocked = remainingCount === 0 && !sharing.isPending;
+  const footer = (
+    <Column>
+      {sharing.hasFailed && (
+        <Banner tone="error" message="The file wasn’t shared, so it doesn’t count as an export." />
+      )}
+      <ActionButton
+        icon={isLocked ? undefined : 'share'}
+        label={isLocked ? 'See Premium' : 'Share CSV'}
+        isBusy={sharing.isPending}
+        onPress={isLocked ? () => navigation.navigate('Paywall') : sharing.run}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen header={HEADER} footer={footer}>
+      <Entrance>
+        <DuskCard
+          title={`Export ${formatCount(nightCount, 'night')}`}
+          message="One row per night, with times, stages, heart rate, oxygen and score. It opens in any spreadsheet."
+        />
+        {isLocked ? (
+          <PremiumPrompt
+            title="This month’s free export is used"
+            message="You get another on the 1st. Premium has no limit."
+          />
+        ) : (
+          <RowGroup>
+            <ListRow
+              icon="calendar"
+              color={palette.success}
+              title={
+                plan === 'premium'
+                  ? 'Unlimited exports'
+                  : `${formatCount(remainingCount, 'free export')} left`
+              }
+              subtitle={plan === 'premium' ? 'Included in Premium' : `For ${monthText}`}
+            />
+          </RowGroup>
+        )}
+        <Footnote>
+          Moving to a new phone? A backup, in Settings, also carries your rewards and is always
+          free.
+        </Footnote>
+      </Entrance>
+    </Screen>
+  );
+}
