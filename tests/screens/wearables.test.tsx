@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { shareBackup } from '@/stores/backup/backupActions';
 import { generateOuraFile } from '@dev/scenarios/exportFiles';
@@ -114,6 +115,14 @@ describe('health sync', () => {
   });
 });
 
+test('Health Connect’s rationale link opens the privacy screen before onboarding', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('duskwell://privacy');
+
+  await launchApp({ scenario: null });
+
+  expect(await screen.findByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+});
+
 describe('review of a measured night', () => {
   test('labels the measurements and describes the hypnogram', async () => {
     await launchWithWearable();
@@ -173,7 +182,7 @@ describe('import', () => {
     [{ name: 'takeout.zip', text: 'PK' }, /is a ZIP archive/],
     [{ name: 'steps.csv', text: 'day,steps\n1,2' }, /is not a sleep export/],
     [{ name: 'export.xml', text: '', sizeBytes: 60_000_000 }, /is larger than 50 MB/],
-  ])('$name is refused with its cause', async (file, message) => {
+  ])('%j is refused with its cause', async (file, message) => {
     const app = await launchApp();
 
     await chooseImportFiles(app, file);
@@ -201,7 +210,7 @@ test('after the free export, the Export screen offers Premium', async () => {
 
   await press('Share CSV');
 
-  expect(await screen.findByText('This month’s free export is used')).toBeOnTheScreen();
+  expect(await screen.findByText('Free export used')).toBeOnTheScreen();
 });
 
 describe('restore', () => {

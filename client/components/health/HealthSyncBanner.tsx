@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useHealthStore, useHealthSyncState } from '@/hooks/useHealthSync';
 import { syncHealthNights } from '@/stores/health/healthActions';
 
-import { ACCESS_LOCATIONS, describeAccessProblem } from './healthText';
+import { ACCESS_LOCATIONS, ACCESS_PROBLEMS } from './healthText';
 import { Banner } from '../feedback/Banner';
 import { ProgressCard } from '../feedback/ProgressCard';
 
@@ -50,13 +50,13 @@ export function HealthSyncBanner(): ReactNode {
         />
       );
     case 'updateRequired':
-      return <Banner tone="warning" {...describeAccessProblem(state.status, storeName)} />;
+      return <Banner tone="warning" {...ACCESS_PROBLEMS[state.status]} />;
     case 'denied':
     case 'unavailable':
       return (
         <Banner
           tone="warning"
-          {...describeAccessProblem(state.status, storeName)}
+          {...ACCESS_PROBLEMS[state.status]}
           action={{
             label: 'Choose a data source',
             onPress: () => navigation.navigate('DataSource'),

@@ -55,7 +55,7 @@ export function DataSourceScreen({ navigation }: ScreenProps<'DataSource'>): Rea
                 icon="layers"
                 color={palette.coach}
                 title={`Compare the last ${BACKFILL_DAY_COUNT} days`}
-                subtitle="Get back nights you entered, edited or deleted"
+                subtitle="See the nights that a sync leaves alone"
                 onPress={() => navigation.navigate('Import', { origin: 'healthStore' })}
               />
               <ListRow

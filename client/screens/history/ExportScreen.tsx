@@ -77,8 +77,8 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
         />
         {isLocked ? (
           <PremiumPrompt
-            title="This month’s free export is used"
-            message="You get another on the 1st. Premium has no limit."
+            title="Free export used"
+            message="You get another next month. Premium has no limit."
           />
         ) : (
           <RowGroup>

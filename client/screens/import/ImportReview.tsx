@@ -34,8 +34,8 @@ export function ImportReview({ preview, onImported, onCancel }: ImportReviewProp
     showNotice({ message: 'Still importing your nights.' }),
   );
 
-  const importLabel =
-    nightCount > 0 ? `Import ${formatCount(nightCount, 'night')}` : 'Nothing to import';
+  const emptyLabel = conflicts.length > 0 ? 'No night selected' : 'Nothing to import';
+  const importLabel = nightCount > 0 ? `Import ${formatCount(nightCount, 'night')}` : emptyLabel;
   const footer = storing.isPending ? (
     <ProgressCard title="Saving your nights" fraction={progress.fraction ?? 0} />
   ) : (

@@ -21,13 +21,13 @@ const BRAND_NOTES: ListRowProps[] = [
     icon: 'watch',
     color: palette.success,
     title: 'Fitbit',
-    subtitle: 'Export Fitbit in Google Takeout. Choose all the sleep-….json files.',
+    subtitle: 'Export Fitbit in Google Takeout. Choose every JSON file that starts with “sleep-”.',
   },
   {
     icon: 'compass',
     color: palette.coach,
     title: 'Garmin',
-    subtitle: 'Garmin account › Data Management › Export. Choose the …_sleepData.json files.',
+    subtitle: 'Garmin account › Data Management › Export. Choose the sleepData files.',
   },
   {
     icon: 'heart',

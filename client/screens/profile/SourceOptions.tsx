@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { OptionCard } from '@/components/controls/OptionCard';
 import { Banner } from '@/components/feedback/Banner';
-import { describeAccessProblem } from '@/components/health/healthText';
+import { ACCESS_PROBLEMS } from '@/components/health/healthText';
 import { Column } from '@/components/layout/Stack';
 import type { Profile } from '@/domain/profile/profile';
 import { useAction } from '@/hooks/useAction';
@@ -47,7 +47,7 @@ export function SourceOptions({ source, onChange }: SourceOptionsProps): ReactNo
       {access && access !== 'granted' && (
         <Banner
           tone="warning"
-          {...describeAccessProblem(access, storeName)}
+          {...ACCESS_PROBLEMS[access]}
           action={access === 'denied' ? settingsAction : undefined}
         />
       )}

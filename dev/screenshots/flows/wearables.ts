@@ -18,6 +18,16 @@ async function chooseFiles(page: Page, buttonName: string, files: FakeFile[]): P
   );
 }
 
+/** Runs in the page. The next write succeeds, and every later one stays pending. */
+function stallWrites(): void {
+  const { storage } = devControls.services;
+  const { setItem } = storage;
+  storage.setItem = (key, value) => {
+    storage.setItem = () => new Promise(() => undefined);
+    return setItem(key, value);
+  };
+}
+
 /** Seven of its nights overlap the `thirteenNights` scenario. */
 function generateMixedFile(): FakeFile {
   const { name, text } = generateOuraFile(listDates(getTrailingRange('2027-01-04', 200)));
@@ -51,6 +61,7 @@ export const flows: ScreenshotFlow[] = [
       await restart();
       await waitForText(/^[3-9]\d%$/);
       await capture('dashboard-backfill');
+      await press('Got it');
       await press(/^Last night: score/);
       await capture('review-measured');
       await captureFullHeight('review-measured-full');
@@ -70,8 +81,10 @@ export const flows: ScreenshotFlow[] = [
       await capture('source-synced');
       await press(/^Compare the last/);
       await capture('compare-start');
-      await updateSettings({ healthData: 'nights' });
       await press('Read Apple Health');
+      await waitForText(/^[3-9]\d%$/);
+      await capture('compare-reading');
+      await updateSettings({ healthData: 'nights' });
       await waitForText(/nights found/);
       await capture('compare-preview');
       await updateSettings({ healthData: 'fail' });
@@ -122,15 +135,9 @@ export const flows: ScreenshotFlow[] = [
       await chooseFiles(page, 'Choose files', [SLEEP_CYCLE_FILE]);
       await capture('import-nothing-new');
       await press('Cancel');
-      const cpu = await page.context().newCDPSession(page);
-      await cpu.send('Emulation.setCPUThrottlingRate', { rate: 12 });
-      await chooseFiles(
-        page,
-        'Choose files',
-        generateFitbitFiles(listDates(getTrailingRange('2025-12-31', 3000))),
-      );
-      await waitForText('Reading your nights');
-      await capture('import-reading');
+      const dates = listDates(getTrailingRange('2026-05-31', 60));
+      await chooseFiles(page, 'Choose files', generateFitbitFiles(dates));
+      await page.evaluate(stallWrites);
       await press(/^Import \d+ nights/);
       await capture('import-saving');
     },
