@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { palette } from '@/constants/theme';
 
@@ -20,7 +21,7 @@ export function ProgressCard({ title, fraction }: ProgressCardProps): ReactNode 
       <Column accessible role="progressbar" aria-label={title} aria-valuetext={`${percent}%`}>
         <Row isSpread>
           <AppText variant="bodyBold">{title}</AppText>
-          <AppText variant="detailBold" color={palette.textSecondary} style={{ flexShrink: 0 }}>
+          <AppText variant="detailBold" color={palette.textSecondary} style={styles.percent}>
             {percent}%
           </AppText>
         </Row>
@@ -29,3 +30,5 @@ export function ProgressCard({ title, fraction }: ProgressCardProps): ReactNode 
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ percent: { flexShrink: 0 } });

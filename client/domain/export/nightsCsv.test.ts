@@ -1,13 +1,13 @@
-import { completeSteps } from '../imports/steps';
 import Papa from 'papaparse';
 
 import { buildNight, buildNights } from '@tests/support/builders';
+import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
+import { FITBIT_LOG } from '@tests/support/importFixtures';
 
 import { formatNightsCsv } from './nightsCsv';
 import { planImport } from '../imports/importPlan';
 import { nightDataSchema } from '../imports/nightBatch';
-import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
-import { FITBIT_LOG } from '@tests/support/importFixtures';
+import { completeSteps } from '../imports/steps';
 
 const FITBIT_TEXT = JSON.stringify([FITBIT_LOG]);
 const SOURCE_NAMES = ['=SUM(A1)', '+1', '-1', '@name', "'=quoted", '=a\nb'];

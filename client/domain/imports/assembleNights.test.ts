@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { nightDataSchema } from './nightBatch';
 import {
   assembleBatch,
   assembleNight,
@@ -9,6 +8,8 @@ import {
   listSkipReasons,
   WATCH_SAMPLES,
 } from '@tests/support/importBuilders';
+
+import { nightDataSchema } from './nightBatch';
 import { getSleepMinutes, getTimeInBedMinutes } from '../nights/night';
 
 describe('split nights', () => {

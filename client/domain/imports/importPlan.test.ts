@@ -1,13 +1,13 @@
-import { completeSteps } from './steps';
 import { buildNight } from '@tests/support/builders';
-
-import { planImport } from './importPlan';
 import {
   assembleBatch,
   buildSample,
   buildSession,
   listSkipReasons,
 } from '@tests/support/importBuilders';
+
+import { planImport } from './importPlan';
+import { completeSteps } from './steps';
 
 const EMPTY_PLAN = {
   newNights: [],

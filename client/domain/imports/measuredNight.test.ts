@@ -1,4 +1,3 @@
-import { decodeHypnogram } from './hypnogram';
 import {
   assembleNight,
   buildInterval,
@@ -6,6 +5,8 @@ import {
   buildSession,
   WATCH_SAMPLES,
 } from '@tests/support/importBuilders';
+
+import { decodeHypnogram } from './hypnogram';
 import { getSleepMinutes } from '../nights/night';
 
 describe('stage samples', () => {

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Footnote, PageHeading } from '@/components/display/Headings';
-import { Banner } from '@/components/feedback/Banner';
+import { SubmitButton } from '@/components/feedback/SubmitButton';
 import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
 import { getRewardTotals } from '@/domain/rewards/rewardIndex';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
@@ -17,6 +16,8 @@ import { rewardIndexDocument } from '@/stores/rewards/rewardDocuments';
 
 import { BackupContents } from './BackupContents';
 
+const FAILURE_MESSAGE = 'No backup was saved. Check that your phone has free space.';
+
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const nightCount = useNightCount();
   const { xp, stardust } = getRewardTotals(useDocument(rewardIndexDocument));
@@ -24,20 +25,12 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
 
   const footer = (
     <>
-      <Column>
-        {sharing.hasFailed && (
-          <Banner
-            tone="error"
-            message="No backup was saved. Check that your phone has free space."
-          />
-        )}
-        <ActionButton
-          icon="share"
-          label="Save a backup"
-          isBusy={sharing.isPending}
-          onPress={sharing.run}
-        />
-      </Column>
+      <SubmitButton
+        label="Save a backup"
+        onPress={sharing.run}
+        action={sharing}
+        error={sharing.hasFailed ? FAILURE_MESSAGE : undefined}
+      />
       <ActionButton
         label="Restore a backup"
         variant="plain"

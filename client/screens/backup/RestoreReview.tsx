@@ -6,10 +6,10 @@ import { PageHeading } from '@/components/display/Headings';
 import { Banner } from '@/components/feedback/Banner';
 import { ConfirmSheet } from '@/components/feedback/ConfirmSheet';
 import { showNotice } from '@/components/feedback/notices';
+import { SubmitButton } from '@/components/feedback/SubmitButton';
 import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
 import { formatCount } from '@/domain/format/count';
 import { getRecordedDate, getRecordedTime } from '@/domain/time/timestamp';
 import { useAction } from '@/hooks/useAction';
@@ -21,6 +21,9 @@ import type { Backup } from '@/stores/backup/backupFile';
 import { profileDocument } from '@/stores/profile/profile';
 
 import { BackupContents } from './BackupContents';
+
+const FAILURE_MESSAGE =
+  'The restore stopped, and nothing changed. Check that your phone has free space.';
 
 interface RestoreReviewProps {
   backup: Backup;
@@ -42,19 +45,12 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactNo
 
   const footer = (
     <>
-      <Column>
-        {restoration.hasFailed && (
-          <Banner
-            tone="error"
-            message="The restore stopped, and nothing changed. Check that your phone has free space."
-          />
-        )}
-        <ActionButton
-          label={restoration.hasFailed ? 'Try again' : 'Restore this backup'}
-          isBusy={restoration.isPending}
-          onPress={hasProfile ? () => setIsConfirming(true) : restore}
-        />
-      </Column>
+      <SubmitButton
+        label="Restore this backup"
+        onPress={hasProfile ? () => setIsConfirming(true) : restore}
+        action={restoration}
+        error={restoration.hasFailed ? FAILURE_MESSAGE : undefined}
+      />
       <ActionButton
         label="Cancel"
         variant="plain"

@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Footnote } from '@/components/display/Headings';
-import { Banner } from '@/components/feedback/Banner';
 import { DuskCard } from '@/components/feedback/DuskCard';
 import { LoadPlaceholder } from '@/components/feedback/LoadPlaceholder';
+import { SubmitButton } from '@/components/feedback/SubmitButton';
 import { Entrance } from '@/components/layout/Entrance';
 import { ListRow } from '@/components/layout/ListRow';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { Screen } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
 import { PremiumPrompt } from '@/components/premium/PremiumPrompt';
 import { palette } from '@/constants/theme';
 import { formatCount } from '@/domain/format/count';
@@ -24,6 +23,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { exportNights } from '@/stores/imports/exportNights';
 import { countRemainingExports, exportUsageDocument } from '@/stores/imports/exportUsage';
 
+const FAILURE_MESSAGE = 'The file wasn’t shared, so it doesn’t count as an export.';
 const HEADER = <NavigationBar title="Export" />;
 
 export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
@@ -54,18 +54,15 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
   const remainingCount = countRemainingExports(usage.value, plan, month);
   // The export is counted before the share sheet opens.
   const isLocked = remainingCount === 0 && !sharing.isPending;
-  const footer = (
-    <Column>
-      {sharing.hasFailed && (
-        <Banner tone="error" message="The file wasn’t shared, so it doesn’t count as an export." />
-      )}
-      <ActionButton
-        icon={isLocked ? undefined : 'share'}
-        label={isLocked ? 'See Premium' : 'Share CSV'}
-        isBusy={sharing.isPending}
-        onPress={isLocked ? () => navigation.navigate('Paywall') : sharing.run}
-      />
-    </Column>
+  const footer = isLocked ? (
+    <ActionButton label="See Premium" onPress={() => navigation.navigate('Paywall')} />
+  ) : (
+    <SubmitButton
+      label="Share CSV"
+      onPress={sharing.run}
+      action={sharing}
+      error={sharing.hasFailed ? FAILURE_MESSAGE : undefined}
+    />
   );
 
   return (

@@ -18,6 +18,7 @@ import { sizes, space } from '@/constants/theme';
 import { formatCount } from '@/domain/format/count';
 import type { Night } from '@/domain/nights/night';
 import { useFormatter } from '@/hooks/useEnvironment';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNightDeletion } from '@/hooks/useNightDeletion';
 import type { ScreenProps } from '@/navigation/routes';
 import { PLAN_LIMITS } from '@shared/plans';
@@ -30,6 +31,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const { formatDate, formatMonth } = useFormatter();
   const paddingBottom = useBottomInset() + space.lg;
   const [menuNight, setMenuNight] = useState<Night | null>(null);
+  const isCompact = useIsCompact();
   const deleteNight = useNightDeletion();
   const openWizard = (): void => navigation.navigate('NightWizard');
 
@@ -86,7 +88,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
     </Row>
   );
   const title = (
-    <AppText variant="headline" role="heading" style={styles.title}>
+    <AppText variant="headline" role="heading" style={!isCompact && styles.title}>
       History
     </AppText>
   );

@@ -2,13 +2,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { ActionButton } from '@/components/controls/ActionButton';
-import { Banner } from '@/components/feedback/Banner';
 import { showNotice } from '@/components/feedback/notices';
 import { ProgressCard } from '@/components/feedback/ProgressCard';
+import { SubmitButton } from '@/components/feedback/SubmitButton';
 import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
 import { formatCount } from '@/domain/format/count';
 import type { CalendarDate } from '@/domain/time/calendarDate';
 import { useAction } from '@/hooks/useAction';
@@ -17,6 +16,9 @@ import { confirmImport, type ImportPreview } from '@/stores/imports/importAction
 
 import { ConflictList } from './ConflictList';
 import { PreviewSummary, SkippedList } from './PreviewSummary';
+
+const FAILURE_MESSAGE =
+  'The import stopped. Check that your phone has free space. Trying again adds only what is missing.';
 
 interface ImportReviewProps {
   preview: ImportPreview;
@@ -40,19 +42,13 @@ export function ImportReview({ preview, onImported, onCancel }: ImportReviewProp
     <ProgressCard title="Saving your nights" fraction={progress.fraction ?? 0} />
   ) : (
     <>
-      <Column>
-        {storing.hasFailed && (
-          <Banner
-            tone="error"
-            message="The import stopped. Check that your phone has free space. Trying again adds only what is missing."
-          />
-        )}
-        <ActionButton
-          label={storing.hasFailed ? 'Try again' : importLabel}
-          isDisabled={nightCount === 0}
-          onPress={() => storing.run(preview, confirmedDates, progress.report)}
-        />
-      </Column>
+      <SubmitButton
+        label={importLabel}
+        isDisabled={nightCount === 0}
+        onPress={() => storing.run(preview, confirmedDates, progress.report)}
+        action={storing}
+        error={storing.hasFailed ? FAILURE_MESSAGE : undefined}
+      />
       <ActionButton label="Cancel" variant="plain" onPress={onCancel} />
     </>
   );

@@ -14,6 +14,7 @@ import type { Night } from '@/domain/nights/night';
 import { getSleepTimes } from '@/domain/nights/sleepPeriod';
 import { shiftClockTime } from '@/domain/time/clockTime';
 import { useFormatter } from '@/hooks/useEnvironment';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 interface Lane {
   label: string;
@@ -51,13 +52,15 @@ function describeLane(lane: Lane, runs: HypnogramRun[]): string {
 /** Renders nothing for a night without intervals, or with a single one. */
 export function HypnogramCard({ night }: { night: Night }): ReactNode {
   const { formatTime } = useFormatter();
+  const isCompact = useIsCompact();
   const runs = decodeHypnogram(night.hypnogram ?? '');
   if (runs.length < 2) return null;
 
   const lanes = night.stagesEstimated ? SLEEP_WAKE_LANES : STAGE_LANES;
   const totalMin = runs.at(-1)?.endMin ?? 0;
   const { bedTime, wakeTime } = getSleepTimes(night);
-  const axisTimes = [bedTime, shiftClockTime(bedTime, totalMin / 2), wakeTime];
+  const middleTime = shiftClockTime(bedTime, totalMin / 2);
+  const axisTimes = isCompact ? [bedTime, wakeTime] : [bedTime, middleTime, wakeTime];
   const description = lanes.map((lane) => describeLane(lane, runs)).join('. ');
 
   return (

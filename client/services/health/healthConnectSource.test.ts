@@ -173,6 +173,20 @@ describe('vitals', () => {
     expect(await syncNights(source)).toMatchObject([{ hrAvg: 54, spo2Avg: 97, spo2Min: 97 }]);
   });
 
+  test('a heart rate series that starts before sleep counts from sleep onset', async () => {
+    const evening = buildHeartRateRecord(toNightTime('22:00'), 80);
+    const night = buildHeartRateRecord(toNightTime('01:00'), 54);
+    const series = {
+      ...evening,
+      endTime: night.endTime,
+      samples: [...evening.samples, ...night.samples],
+    };
+
+    const nights = await syncNights(createSource({ SleepSession: [RECORD], HeartRate: [series] }));
+
+    expect(nights).toMatchObject([{ hrAvg: 54 }]);
+  });
+
   test('the newest records, on a later page, are not dropped', async () => {
     const OxygenSaturation = [
       ...Array(2000).fill(buildOxygenRecord(toNightTime('01:00'), 97)),

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type * as HealthConnect from 'react-native-health-connect';
 
 import type { TimeWindow } from '@/domain/imports/sleepSession';
@@ -29,6 +29,8 @@ const UPDATE_REQUIRED: typeof HealthConnect.SdkAvailabilityStatus.SDK_UNAVAILABL
 const AVAILABLE: typeof HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE = 3;
 /** Readable without the history permission. */
 const RECENT_HISTORY_MS = 30 * millisecondsInDay;
+/** A heart rate record is a series, and is matched by its start, which can precede the window. */
+const SERIES_LEAD_IN_MS = 4 * millisecondsInHour;
 
 export function createHealthConnectSource(
   loadLibrary: () => Promise<HealthConnectLibrary>,
@@ -58,8 +60,11 @@ export function createHealthConnectSource(
     async readVitals(window) {
       const library = await loadLibrary();
       const granted = await library.getGrantedPermissions();
+      const seriesWindow = { ...window, startMs: window.startMs - SERIES_LEAD_IN_MS };
       const [heartRates, oxygenLevels] = await Promise.all([
-        canRead(granted, 'HeartRate') ? readPermittedRecords(library, 'HeartRate', window) : [],
+        canRead(granted, 'HeartRate')
+          ? readPermittedRecords(library, 'HeartRate', seriesWindow)
+          : [],
         canRead(granted, 'OxygenSaturation')
           ? readPermittedRecords(library, 'OxygenSaturation', window)
           : [],

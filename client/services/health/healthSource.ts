@@ -13,7 +13,7 @@ export interface HealthSource {
   getAccess: () => Promise<HealthAccess>;
   /** A session that crosses the edge of `window` can also be returned for the adjacent window. */
   readSessions: (window: TimeWindow) => Promise<SleepSession[]>;
-  /** A kind of reading that the user has not permitted is empty. */
+  /** Can include readings outside `window`. A kind that the user has not permitted is empty. */
   readVitals: (window: TimeWindow) => Promise<VitalReadings>;
   /** Opens the app in which the user controls access. */
   openSettings: () => Promise<void>;

@@ -1,5 +1,5 @@
-import { buildSleepSample, createFakeHealthKit } from '@dev/fakes/fakeHealthKit';
 import { createHealthKitSource } from '@/services/health/healthKitSource';
+import { buildSleepSample, createFakeHealthKit } from '@dev/fakes/fakeHealthKit';
 import { buildNight } from '@tests/support/builders';
 import { readStoredNights, startWearableApp } from '@tests/support/dataSteps';
 import { readRewardTotals, readStoredDocument, startTestApp } from '@tests/support/headlessApp';

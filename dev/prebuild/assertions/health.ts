@@ -54,7 +54,10 @@ export const assertions: PrebuildAssertion[] = [
     verify({ readFile }) {
       const source = readFile(MAIN_ACTIVITY);
       assert.match(source, /Uri\.parse\("duskwell:\/\/privacy"\)/);
-      assert.match(source, /fun onCreate[^}]*redirectHealthRationale\(intent\)[^}]*super\.onCreate/);
+      assert.match(
+        source,
+        /fun onCreate[^}]*redirectHealthRationale\(intent\)[^}]*super\.onCreate/,
+      );
       assert.match(source, /redirectHealthRationale\(intent\)\s*super\.onNewIntent/);
     },
   },

@@ -124,7 +124,7 @@ export const flows: ScreenshotFlow[] = [
       await press('Share CSV');
       await capture('export-failed');
       await updateSettings({ shareBehavior: 'succeed' });
-      await press('Share CSV');
+      await press('Try again');
       await capture('export-locked');
       await restart();
       await press(/^Last night: score/);

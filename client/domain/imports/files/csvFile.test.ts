@@ -1,6 +1,7 @@
-import { listDates } from '../../time/calendarDate';
 import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
 import { CSV_FIXTURES } from '@tests/support/importFixtures';
+
+import { listDates } from '../../time/calendarDate';
 
 const VARIANTS = {
   'CRLF line ends': (text) => text.replaceAll('\n', '\r\n'),

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { buildFile, readTexts, STEP_OPTIONS } from '@tests/support/importBuilders';
+import { CSV_FIXTURES, FITBIT_LOG, GARMIN_RECORD } from '@tests/support/importFixtures';
+
 import { ImportError } from './importError';
 import { readImportFiles } from './readImportFiles';
 import { nightDataSchema } from '../nightBatch';
-import { buildFile, readTexts, STEP_OPTIONS } from '@tests/support/importBuilders';
-import { CSV_FIXTURES, FITBIT_LOG, GARMIN_RECORD } from '@tests/support/importFixtures';
 
 const OURA_TEXT = CSV_FIXTURES.ouraSessions.join('\n');
 const FITBIT_TEXT = JSON.stringify([FITBIT_LOG]);

@@ -1,6 +1,7 @@
-import { getSleepMinutes } from '../../nights/night';
 import { listSkipReasons, readTexts } from '@tests/support/importBuilders';
 import { CSV_FIXTURES, FITBIT_LOG, GARMIN_RECORD } from '@tests/support/importFixtures';
+
+import { getSleepMinutes } from '../../nights/night';
 
 function readCsv(...fixtures) {
   return readTexts(...fixtures.map((rows) => rows.join('\n')));
