@@ -72,7 +72,7 @@ export function createFakeHealthKit(
   async function querySamples(
     type: string,
     { filter, limit }: GenericQueryOptions,
-  ): Promise<BaseSample[]> {
+  ): Promise<unknown> {
     if (!isRequested) throw new Error('Authorization not determined.');
     const { startDate = new Date(0), endDate = new Date(8e15) } = filter?.date ?? {};
     const matches = samples.filter(

@@ -13,7 +13,7 @@ import {
   type Night,
 } from './night';
 import { computeScore } from './score';
-import { findTimeInBedError, resolveSleepPeriod, type SleepPeriod } from './sleepPeriod';
+import { findTimeInBedError, resolveSleepPeriod } from './sleepPeriod';
 import { splitSleepMinutes } from './stageEstimate';
 import { getElapsedMinutes } from '../time/timestamp';
 
@@ -24,8 +24,6 @@ interface EditOptions {
   feelings: Feelings;
   now: Date;
 }
-
-const UTC_OFFSET_INDEX = 19;
 
 /**
  * Applies the wizard's answers to a measured night. Its vitals stay. When the sleep time changes,
@@ -40,7 +38,7 @@ export function computeEditedNight(
     return computeManualNight(input, { id: originalNight.id, now, originalNight });
   }
 
-  const period = keepUtcOffsets(resolveSleepPeriod(input, originalNight), originalNight);
+  const period = resolveSleepPeriod(input, originalNight);
   const hasSamePeriod =
     period.bedAt === originalNight.bedAt && period.wakeAt === originalNight.wakeAt;
   const { latencyMin, awakenings } = input;
@@ -80,13 +78,6 @@ export function computeEditedNight(
       edited: true,
     },
   };
-}
-
-/** A night slept abroad stays in that zone, wherever the phone is during the edit. */
-function keepUtcOffsets(period: SleepPeriod, originalPeriod: SleepPeriod): SleepPeriod {
-  const keepOffset = (field: keyof SleepPeriod): string =>
-    period[field].slice(0, UTC_OFFSET_INDEX) + originalPeriod[field].slice(UTC_OFFSET_INDEX);
-  return { bedAt: keepOffset('bedAt'), wakeAt: keepOffset('wakeAt') };
 }
 
 function applyFeelings(night: Night, feelings: Feelings): Night {

@@ -1,5 +1,12 @@
 import { deletedDatesDocument, syncCursorDocument } from '../health/healthDocuments';
-import { briefCollection, nightCollection, nightCountsDocument } from '../nights/nightDocuments';
+import { revealedArchetypeDocument } from '../insights/revealedArchetype';
+import { signalDismissalsDocument } from '../insights/signals';
+import {
+  briefCollection,
+  measuredMonthsDocument,
+  nightCollection,
+  nightCountsDocument,
+} from '../nights/nightDocuments';
 import type { DatedItem, MonthlyCollection } from '../persistence/monthlyCollection';
 import { quarantineReportsDocument } from '../persistence/quarantine';
 import type { StoredDocument } from '../persistence/storedDocument';
@@ -15,12 +22,15 @@ import { routineDayCollection } from '../routine/routineDocuments';
 const BACKED_UP_DOCUMENTS: StoredDocument<unknown>[] = [
   profileDocument,
   nightCountsDocument,
+  measuredMonthsDocument,
   rewardIndexDocument,
   celebrationsDocument,
   equipmentDocument,
   reminderSettingsDocument,
   deletedDatesDocument,
   syncCursorDocument,
+  signalDismissalsDocument,
+  revealedArchetypeDocument,
 ];
 
 const BACKED_UP_COLLECTIONS: MonthlyCollection<DatedItem>[] = [
