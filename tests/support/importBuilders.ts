@@ -9,7 +9,7 @@ import { completeSteps } from '@/domain/imports/steps';
 export const STEP_OPTIONS = { yieldToUi: (): Promise<void> => Promise.resolve() };
 
 /** `time` is a date and time, or a clock time in the night that ends on 2026-06-09. */
-export function buildInstant(time: string): RecordedInstant {
+function buildInstant(time: string): RecordedInstant {
   if (time.length > 5) return parseDateTime(time);
   return parseDateTime(`${time >= '18:00' ? '2026-06-08' : '2026-06-09'} ${time}`);
 }
