@@ -17,7 +17,7 @@ export function BackupContents({ nightCount, xp, stardust }: BackupContentsProps
       <ListRow
         icon="moon"
         title={formatCount(nightCount, 'night')}
-        subtitle="With your briefs, check-ins and journal"
+        subtitle="With your check-ins, journal and coach chat"
       />
       <ListRow
         icon="sparkle"

@@ -1,3 +1,4 @@
+import { chatMonthsDocument, exchangeCollection } from '../coach/chatHistory';
 import { deletedDatesDocument, syncCursorDocument } from '../health/healthDocuments';
 import { revealedArchetypeDocument } from '../insights/revealedArchetype';
 import { signalDismissalsDocument } from '../insights/signals';
@@ -31,6 +32,7 @@ const BACKED_UP_DOCUMENTS: StoredDocument<unknown>[] = [
   syncCursorDocument,
   signalDismissalsDocument,
   revealedArchetypeDocument,
+  chatMonthsDocument,
 ];
 
 const BACKED_UP_COLLECTIONS: MonthlyCollection<DatedItem>[] = [
@@ -38,6 +40,7 @@ const BACKED_UP_COLLECTIONS: MonthlyCollection<DatedItem>[] = [
   briefCollection,
   routineDayCollection,
   rewardCollection,
+  exchangeCollection,
 ];
 
 const PER_PHONE_KEY_PREFIX = 'device/';
