@@ -106,14 +106,13 @@ function* validateDocuments(snapshot: DocumentSnapshot, fileName: string): Steps
   return documents;
 }
 
+/** Order is not checked, because the chat is in the order of asking, whatever the dates. */
 function isValidMonth(items: DatedItem[], month: MonthKey): boolean {
-  return items.every(
-    ({ date }, index) => getMonthKey(date) === month && date >= (items[index - 1]?.date ?? date),
-  );
+  return items.every(({ date }) => getMonthKey(date) === month);
 }
 
 function areValidNights(nights: Night[]): boolean {
   return nights.every(
-    (night, index) => getSleepMinutes(night) > 0 && night.date !== nights[index - 1]?.date,
+    (night, index) => getSleepMinutes(night) > 0 && night.date > (nights[index - 1]?.date ?? ''),
   );
 }
