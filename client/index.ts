@@ -9,7 +9,8 @@ import { createProjectBackend } from './services/backend/projectBackend';
 import { unavailableBilling } from './services/billing/billing';
 import { systemClock } from './services/clock/clock';
 import { phoneConnectivity } from './services/connectivity/phoneConnectivity';
-import { unavailableHealthSource } from './services/health/healthSource';
+import { systemFilePicker } from './services/files/systemFilePicker';
+import { phoneHealthSource } from './services/health/phoneHealthSource';
 import { getPhoneLocale } from './services/locale/phoneLocale';
 import { reloadOnTimeZoneChange } from './services/locale/reloadOnTimeZoneChange';
 import { localNotifier } from './services/notifier/localNotifier';
@@ -34,8 +35,9 @@ const services: AppServices = {
   billing: unavailableBilling,
   backend: createProjectBackend(firebaseProject, phoneSecureStore, phoneConnectivity),
   connectivity: phoneConnectivity,
-  healthSource: unavailableHealthSource,
   watch: createSystemWatchConnection(),
+  healthSource: phoneHealthSource,
+  filePicker: systemFilePicker,
 };
 
 reloadOnTimeZoneChange();

@@ -32,6 +32,7 @@ import {
   SleepAgeScreen,
 } from './insightScreens';
 import { createLazyScreen, renderWithSuspense } from './lazyScreen';
+import { PrivacyLinkHandler } from './PrivacyLinkHandler';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -42,6 +43,26 @@ const MorningReviewScreen = createLazyScreen(
 const NightWizardScreen = createLazyScreen(
   () => import('@/screens/wizard/NightWizardScreen'),
   'NightWizardScreen',
+);
+const DataSourceScreen = createLazyScreen(
+  () => import('@/screens/dataSource/DataSourceScreen'),
+  'DataSourceScreen',
+);
+const ImportScreen = createLazyScreen(
+  () => import('@/screens/import/ImportScreen'),
+  'ImportScreen',
+);
+const ExportScreen = createLazyScreen(
+  () => import('@/screens/history/ExportScreen'),
+  'ExportScreen',
+);
+const BackupScreen = createLazyScreen(
+  () => import('@/screens/backup/BackupScreen'),
+  'BackupScreen',
+);
+const RestoreScreen = createLazyScreen(
+  () => import('@/screens/backup/RestoreScreen'),
+  'RestoreScreen',
 );
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -84,6 +105,10 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
             <Stack.Screen name="SleepAge" component={SleepAgeScreen} />
             <Stack.Screen name="Patterns" component={PatternsScreen} />
             <Stack.Screen name="HealthSignals" component={HealthSignalsScreen} />
+            <Stack.Screen name="DataSource" component={DataSourceScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Readiness" component={ReadinessScreen} />
             <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Stardust" component={StardustScreen} />
@@ -109,7 +134,9 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
           </>
         )}
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
+      <PrivacyLinkHandler />
       {hasProfile && <EarningsToast />}
     </NavigationContainer>
   );

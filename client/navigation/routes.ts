@@ -21,6 +21,11 @@ export type StackRoutes = {
   SleepAge: undefined;
   Patterns: undefined;
   HealthSignals: undefined;
+  DataSource: undefined;
+  Import: { origin: 'files' | 'healthStore' };
+  Export: undefined;
+  Backup: undefined;
+  Restore: undefined;
   Readiness: undefined;
   Breathing: undefined;
   Stretch: undefined;

@@ -4,6 +4,7 @@ import type { Backend } from './backend/backend';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
+import type { FilePicker } from './files/filePicker';
 import type { HealthSource } from './health/healthSource';
 import type { Notifier } from './notifier/notifier';
 import type { DateTimePicker } from './picker/dateTimePicker';
@@ -25,4 +26,5 @@ export interface AppServices {
   connectivity: Connectivity;
   healthSource: HealthSource;
   watch: WatchConnection;
+  filePicker: FilePicker;
 }

@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/appServices';
 import type { NotificationPermission } from '@/services/notifier/notifier';
 
 import type { AppContext } from './appContext';
+import type { HealthSyncState } from './health/healthSyncState';
 
 /** What the phone controls. It is never stored. */
 export interface Environment {
@@ -13,6 +14,7 @@ export interface Environment {
   formatter: DateFormatter;
   /** Null until the phone has answered. */
   notificationPermission: NotificationPermission | null;
+  healthSync: HealthSyncState;
 }
 
 export type EnvironmentStore = StoreApi<Environment>;
@@ -22,6 +24,7 @@ export function createEnvironmentStore({ clock, getLocale }: AppServices): Envir
     now: clock.getCurrentTime(),
     formatter: createDateFormatter(getLocale()),
     notificationPermission: null,
+    healthSync: { status: 'idle' },
   }));
 }
 

@@ -115,7 +115,8 @@ export function DevMenu({ onClose }: { onClose: () => void }): ReactNode {
           'noOffers',
         ])}
         {renderSetting('notificationPermission', ['undetermined', 'granted', 'denied'])}
-        {renderSetting('healthAccess', ['granted', 'denied', 'unavailable'])}
+        {renderSetting('healthAccess', ['granted', 'denied', 'unavailable', 'updateRequired'])}
+        {renderSetting('healthData', ['nights', 'lowOxygen', 'slow', 'none', 'fail'])}
         {renderSetting('storageFault', ['none', 'writes', 'reads'])}
       </Sheet>
     </SafeAreaProvider>

@@ -23,6 +23,8 @@ export interface DevSettings {
   /** What the user answers to the notification prompt. */
   notificationAnswer: 'granted' | 'denied';
   healthAccess: HealthAccess;
+  /** What the health store holds, and how it answers. */
+  healthData: 'nights' | 'lowOxygen' | 'slow' | 'none' | 'fail';
   shareBehavior: 'succeed' | 'fail';
   /** `failing` rejects the calls to the watch. */
   watchStatus: WatchStatus | 'failing';
@@ -42,6 +44,7 @@ export function createDevSettings(overrides: Partial<DevSettings> = {}): DevSett
     notificationPermission: 'undetermined',
     notificationAnswer: 'granted',
     healthAccess: 'granted',
+    healthData: 'nights',
     shareBehavior: 'succeed',
     watchStatus: 'noWatch',
     ...overrides,

@@ -7,6 +7,7 @@ import { createFakeBackend, type FakeBackend } from './fakeBackend';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeCoachHandler } from './fakeCoachHandler';
 import { createFakeConnectivity } from './fakeConnectivity';
+import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeHealthSource } from './fakeHealthSource';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakeServer } from './fakeServer';
@@ -45,5 +46,6 @@ export function createFakeServices(
     connectivity: createFakeConnectivity(settings),
     healthSource: createFakeHealthSource(settings),
     watch: createFakeWatch(settings, clock),
+    filePicker: createFakeFilePicker(),
   };
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { LoadPlaceholder } from '@/components/feedback/LoadPlaceholder';
+import { HealthSyncBanner } from '@/components/health/HealthSyncBanner';
+import { useHealthRefresh } from '@/components/health/useHealthRefresh';
 import { CapsuleHeader } from '@/components/layout/CapsuleHeader';
 import { Screen } from '@/components/layout/Screen';
 import type { ClockTime } from '@/domain/time/clockTime';
@@ -38,10 +40,12 @@ function DashboardHeader(): ReactNode {
 
 export function DashboardScreen(): ReactNode {
   const week = useWeekSummary();
+  const refreshControl = useHealthRefresh();
   return (
-    <Screen header={<DashboardHeader />} hasTabBar>
+    <Screen header={<DashboardHeader />} hasTabBar refreshControl={refreshControl}>
       <StardustTooltip />
       <QuarantineBanner />
+      <HealthSyncBanner />
       {week.status === 'ready' ? (
         <DashboardContent week={week.value} />
       ) : (

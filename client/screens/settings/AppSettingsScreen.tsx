@@ -6,6 +6,7 @@ import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 
 import { CoachSection } from './CoachSection';
+import { DataSection } from './DataSection';
 import { PrivacyRow } from './PrivacyRow';
 import { ProfileSection } from './ProfileSection';
 import { RemindersSection } from './RemindersSection';
@@ -19,6 +20,7 @@ export function AppSettingsScreen(): ReactNode {
         <SubscriptionRow />
         <ProfileSection />
         <CoachSection />
+        <DataSection />
         <RemindersSection />
         <WatchSection />
         <PrivacyRow />

@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
 import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
+import { markNightDeleted } from '../health/healthDocuments';
 import { putItem, readItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
 import { grantRewards } from '../rewards/grantRewards';
@@ -35,7 +36,10 @@ export function saveNight(
     if (existingNight && night.date !== originalDate && !canReplace) {
       return { status: 'conflict', existingNight };
     }
-    if (originalDate && originalDate !== night.date) await removeNight(transaction, originalDate);
+    if (originalDate && originalDate !== night.date) {
+      await removeNight(transaction, originalDate);
+      await markNightDeleted(transaction, originalDate);
+    }
     await recordNight(transaction, night, services.clock.getCurrentTime());
     return { status: 'saved', night };
   });
@@ -57,6 +61,7 @@ export function deleteNight({ database }: AppContext, night: Night): Promise<Del
   return database.runTransaction(async (transaction) => {
     const brief = await readItem(transaction, briefCollection, night.date);
     await removeNight(transaction, night.date);
+    await markNightDeleted(transaction, night.date);
     return { night, brief };
   });
 }

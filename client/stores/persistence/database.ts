@@ -6,12 +6,13 @@ import type { StorageEntry } from '@/services/storage/keyValueStorage';
 
 import {
   eraseStorage,
+  listDocumentKeys,
   migrateGeneration,
   serializeDocuments,
   switchGeneration,
 } from './generations';
 import { openJournal } from './journal';
-import { createManifestEntry, readManifest } from './manifest';
+import { createManifestEntry, getKeyPrefix, readManifest } from './manifest';
 import { getFormatVersion, MIGRATIONS, type DocumentSnapshot, type Migration } from './migrations';
 import { quarantineReportsDocument } from './quarantine';
 import type { DocumentCache, Transaction } from './storedDocument';
@@ -22,8 +23,11 @@ export interface Database {
   cache: StoreApi<DocumentCache>;
   /** Transactions run one at a time, so `work` must not start one or wait for the network. */
   runTransaction: <Result>(work: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
-  /** Replaces every document, all or nothing, and closes the database. The app must restart. */
-  replaceAll: (documents: DocumentSnapshot) => Promise<void>;
+  /**
+   * Replaces every document whose key fails `isKept`, all or nothing, and closes the database.
+   * The app must restart.
+   */
+  replaceAll: (documents: DocumentSnapshot, isKept?: (key: string) => boolean) => Promise<void>;
   /** Removes everything that the app has stored, and closes the database. The app must restart. */
   eraseAll: () => Promise<void>;
 }
@@ -68,10 +72,18 @@ export async function openDatabase(
       return result;
     });
 
-  function replaceAll(documents: DocumentSnapshot): Promise<void> {
+  function replaceAll(
+    documents: DocumentSnapshot,
+    isKept?: (key: string) => boolean,
+  ): Promise<void> {
     return mutex.runExclusive(async () => {
+      const entries = serializeDocuments(documents);
+      for (const key of await listDocumentKeys(journal, manifest)) {
+        const text = isKept?.(key) ? await journal.read(getKeyPrefix(manifest) + key) : null;
+        if (text !== null) entries.push([key, text]);
+      }
       const nextManifest = { formatVersion, generation: manifest.generation + 1 };
-      await switchGeneration(storage, manifest, nextManifest, serializeDocuments(documents));
+      await switchGeneration(storage, manifest, nextManifest, entries);
       isClosed = true;
     });
   }
