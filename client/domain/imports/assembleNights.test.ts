@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { nightDataSchema } from './nightBatch';
 import {
   assembleBatch,
   assembleNight,
@@ -8,7 +7,9 @@ import {
   buildSession,
   listSkipReasons,
   WATCH_SAMPLES,
-} from './testing/builders';
+} from '@tests/support/importBuilders';
+
+import { nightDataSchema } from './nightBatch';
 import { getSleepMinutes, getTimeInBedMinutes } from '../nights/night';
 
 describe('split nights', () => {

@@ -1,11 +1,12 @@
-import { decodeHypnogram } from './hypnogram';
 import {
   assembleNight,
   buildInterval,
   buildSample,
   buildSession,
   WATCH_SAMPLES,
-} from './testing/builders';
+} from '@tests/support/importBuilders';
+
+import { decodeHypnogram } from './hypnogram';
 import { getSleepMinutes } from '../nights/night';
 
 describe('stage samples', () => {
