@@ -1,0 +1,31 @@
+import { reminderKindSchema } from '@/domain/routine/reminders';
+import type { CallResult } from '@/services/backend/backend';
+
+import { accountDocument } from './accountDocuments';
+import type { AppContext } from '../appContext';
+
+/** The first step of Delete my data. Without a user, anonymous or not, it needs no network. */
+export async function deleteServerData({
+  services: { backend },
+  database,
+}: AppContext): Promise<CallResult<'deleteAccount'>> {
+  const account = await database.runTransaction(({ read }) => read(accountDocument));
+  const identity = await backend.getIdentity();
+  if (!identity) return account ? { error: 'signInRequired' } : { data: null };
+
+  // Not `callServer`: its sign-out would make a retry skip the server and report success.
+  const result = await backend.callFunction('deleteAccount', {});
+  // An earlier attempt succeeded, and its response was lost.
+  return 'error' in result && result.error === 'accountDeleted' ? { data: null } : result;
+}
+
+/** The second step, which returns the app to onboarding. Each part can be repeated. */
+export async function erasePhone({ services, database, restartApp }: AppContext): Promise<void> {
+  // Every copy of the user's data outside the database is cleared here, before the database.
+  await services.backend.signOut();
+  for (const kind of reminderKindSchema.options) await services.notifier.cancel(kind);
+  await services.shareSheet.removeTemporaryFiles();
+
+  await database.eraseAll();
+  restartApp();
+}
