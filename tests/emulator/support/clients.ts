@@ -1,31 +1,15 @@
-import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import {
-  connectAuthEmulator,
-  createUserWithEmailAndPassword,
-  getAuth,
-  signInAnonymously,
-  type Auth,
-} from 'firebase/auth';
-import {
-  connectFirestoreEmulator,
-  doc,
-  getFirestore,
-  setDoc,
-  type Firestore,
-} from 'firebase/firestore';
-import {
-  connectFunctionsEmulator,
-  getFunctions,
-  httpsCallable,
-  type Functions,
-} from 'firebase/functions';
+import { deleteApp, getApps } from 'firebase/app';
+import { createUserWithEmailAndPassword, signInAnonymously, type Auth } from 'firebase/auth';
+import { doc, setDoc, type Firestore } from 'firebase/firestore';
+import { httpsCallable, type Functions } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 
+import { createEmulatorClient } from '@dev/backend/emulatorClient';
 import { EMULATOR_SUITES } from '@dev/emulators/settings';
 import { encodeFakeReceipt } from '@dev/fakes/fakeReceipt';
+import { createFakeSecureStore } from '@dev/fakes/fakeSecureStore';
 import {
   CALLABLES,
-  FUNCTIONS_REGION,
   parseRefusalReason,
   type CallableName,
   type CallableRequest,
@@ -49,17 +33,7 @@ export const PASSWORD = 'test-password';
 export const PREMIUM_UNTIL = '2027-07-01T00:00:00.000Z';
 
 export function createClient(): Client {
-  const { projectId, host, ports } = EMULATOR_SUITES.test;
-  const app = initializeApp({ projectId, apiKey: 'demo-key' }, randomUUID());
-  const client = {
-    auth: getAuth(app),
-    firestore: getFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
-  };
-  connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(client.firestore, host, ports.firestore);
-  connectFunctionsEmulator(client.functions, host, ports.functions);
-  return client;
+  return createEmulatorClient(EMULATOR_SUITES.test, createFakeSecureStore(), randomUUID());
 }
 
 export async function closeClients(): Promise<void> {
