@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { BackendFailure } from '@/services/backend/backend';
+import { reconcileSession } from '@/stores/account/session';
 import { getBattlesDocument } from '@/stores/battles/battleDocuments';
 import { storeBattleList } from '@/stores/battles/storeBattles';
 import type { StoredDocument } from '@/stores/persistence/storedDocument';
@@ -48,7 +49,11 @@ export function useBattleSubscription(isEnabled: boolean): BattleSubscription {
           () => setStatus('live'),
           () => setStatus('storageFault'),
         ),
-      onFailure: setStatus,
+      onFailure(failure) {
+        setStatus(failure);
+        // The security rules refuse a listener whose session has ended.
+        if (failure === 'serverFault') reconcileSession(context).catch(() => undefined);
+      },
     });
   }, [context, uid, isEnabled, attemptIndex]);
 

@@ -58,6 +58,23 @@ describe('creating', () => {
     expect(second).toEqual(first);
   });
 
+  test('a create that timed out but succeeded opens its battle on retry', async () => {
+    const app = await launchWithBattles();
+    const { handlers, server } = app.backend;
+    handlers.createBattle = jest
+      .fn(server.handlers.createBattle)
+      .mockImplementationOnce((...args) => {
+        server.handlers.createBattle(...args);
+        return { error: 'timeout' };
+      });
+    await openBattle('Start a battle');
+
+    await press('Create invite');
+    await press('Try again');
+
+    expect(await screen.findByText('Send your link')).toBeOnTheScreen();
+  });
+
   test('a free user with a pending battle is told that Premium is needed', async () => {
     await launchWithBattles([{ nights: 3, stage: 'waiting' }]);
 

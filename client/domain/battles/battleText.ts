@@ -80,6 +80,18 @@ export function describeNextStep(view: BattleView, formatter: DateFormatter): st
   return `Your ${ordinal} night ends ${date}. Log it by ${deadline}.`;
 }
 
+/** Null when no score is waiting. */
+export function describeQueue(
+  { queuedNights }: BattleView,
+  formatter: DateFormatter,
+): string | null {
+  const [oldestNight] = queuedNights;
+  if (!oldestNight) return null;
+  const subject = formatCount(queuedNights.length, 'score is', 'scores are');
+  const deadline = formatDeadline(oldestNight.locksAt, formatter);
+  return `${subject} waiting to upload. Open Duskwell online by ${deadline}.`;
+}
+
 /** For screen readers, which cannot see the bars. */
 export function describeSide(side: RoundSide, formatter: DateFormatter): string {
   const dueText = `due ${formatDeadline(side.locksAt, formatter)}`;
@@ -106,8 +118,8 @@ export function createInviteMessage(nightCount: number, link: string): string {
 
 /** The most urgent fact about an open battle, in a few words. */
 export function describeCardHint(view: BattleView, formatter: DateFormatter): string | null {
-  const { battle, dueNight, queuedCount, isOverdue } = view;
-  if (queuedCount > 0) return 'Waiting to upload';
+  const { battle, dueNight, queuedNights, isOverdue } = view;
+  if (queuedNights.length > 0) return 'Waiting to upload';
   if (dueNight?.status === 'open') return `Log by ${formatDeadline(dueNight.locksAt, formatter)}`;
   if (battle.state !== 'pending' || battle.dueAt === null || isOverdue) return null;
   return `Open until ${formatDeadline(battle.dueAt, formatter)}`;

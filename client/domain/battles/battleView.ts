@@ -29,7 +29,8 @@ export interface BattleView {
   startedNightCount: number;
   /** The earliest night that the user can still log. */
   dueNight: RoundSide | null;
-  queuedCount: number;
+  /** The user's nights whose scores are waiting to upload, oldest first. */
+  queuedNights: RoundSide[];
   rejections: { date: string; score: number; rejection: ScoreRejection }[];
   /** The server has yet to expire or finish the battle, or the phone has yet to hear of it. */
   isOverdue: boolean;
@@ -75,7 +76,7 @@ export function buildBattleView(
     }),
     startedNightCount: ownSides.filter((side) => getNightStatus(side, now) !== 'future').length,
     dueNight: ownSides.find(({ status }) => status === 'open' || status === 'future') ?? null,
-    queuedCount: ownSides.filter(({ status }) => status === 'queued').length,
+    queuedNights: ownSides.filter(({ status }) => status === 'queued'),
     rejections: ownQueue.flatMap(({ date, score, rejection }) =>
       rejection ? [{ date, score, rejection }] : [],
     ),

@@ -10,7 +10,7 @@ const SERVER_FAULT_MESSAGE = 'Something went wrong on our side. Try again in a m
 const REQUEST_ERROR_MESSAGES: Partial<Record<RequestError, string>> = {
   unavailable: 'Online features aren’t available in this version of Duskwell.',
   offline: 'We can’t reach the server. Check your connection and try again.',
-  timeout: 'The server took too long to answer. Try again.',
+  timeout: 'The server took too long to answer.',
   storageFault: 'That didn’t save. Check that your phone has free space.',
   wrongCredentials: 'That email and password don’t match. Try again or reset your password.',
   emailInUse: 'That email already has an account. Sign in instead.',

@@ -12,7 +12,7 @@ const RULES: Benefit[] = [
     icon: 'moon',
     color: palette.action,
     title: 'Sleep scores add up',
-    description: 'From the day after the invite is accepted.',
+    description: 'From the day after you both join.',
   },
   {
     icon: 'clock',
@@ -24,7 +24,7 @@ const RULES: Benefit[] = [
     icon: 'award',
     color: palette.stardust,
     title: 'The higher total wins',
-    description: `${xp} XP, ${stardust} Stardust and bragging rights.`,
+    description: `Worth ${xp} XP and ${stardust} Stardust.`,
   },
 ];
 

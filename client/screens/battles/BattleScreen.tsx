@@ -29,7 +29,13 @@ export function BattleScreen({ route }: ScreenProps<'Battle'>): ReactNode {
   const load = useStoredBattle(route.params.battleId);
 
   if (load.status === 'ready' && load.value) {
-    return <BattleStage battle={load.value} banner={<SyncBanner {...subscription} />} />;
+    return (
+      <BattleStage
+        key={load.value.id}
+        battle={load.value}
+        banner={<SyncBanner {...subscription} />}
+      />
+    );
   }
   const message = account
     ? 'Your opponent deleted their data, and the battle went with it. You can start a new one.'

@@ -32,7 +32,9 @@ function BattleList({ onPasteLink }: { onPasteLink: () => void }): ReactNode {
   if (account && load.value.length === 0 && subscription.status === 'connecting') {
     return <LoadPlaceholder load={{ status: 'loading' }} />;
   }
-  const openBattles = load.value.filter(isBattleOpen);
+  const openBattles = (['active', 'pending'] as const).flatMap((state) =>
+    load.value.filter((battle) => battle.state === state),
+  );
   const endedBattles = load.value.filter((battle) => !isBattleOpen(battle));
   const startBattle = (): void => navigation.navigate('NewBattle');
 

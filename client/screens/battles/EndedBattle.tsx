@@ -88,4 +88,4 @@ export function EndedBattle({ view, outcome }: EndedBattleProps): ReactNode {
 }
 
 // The emblem's glow already leaves room above it.
-const styles = StyleSheet.create({ result: { marginTop: -space.lg, marginBottom: space.xs } });
+const styles = StyleSheet.create({ result: { marginTop: -space.sm, marginBottom: space.xs } });

@@ -11,7 +11,7 @@ import { useEnvironment } from '@/hooks/useEnvironment';
 import { usePlan } from '@/hooks/usePlan';
 
 import { RequestButton } from '../account/RequestButton';
-import { describeRequestError, type RequestError } from '../account/requestText';
+import { describeRequestError, isTransientError, type RequestError } from '../account/requestText';
 
 interface EnrollButtonProps {
   label: string;
@@ -26,8 +26,9 @@ export function EnrollButton({ label, onPress, request }: EnrollButtonProps): Re
   const plan = usePlan();
   const openBattles = useOpenBattles();
   const now = useEnvironment((environment) => environment.now);
-  // The new battle is stored before the request ends, and must not count against itself.
-  const isAtLimit = !request.isPending && hasReachedLimit(openBattles, plan, now);
+  // A request that has no answer yet can have succeeded, and must not count against itself.
+  const isUnanswered = request.isPending || isTransientError(request.error);
+  const isAtLimit = !isUnanswered && hasReachedLimit(openBattles, plan, now);
 
   function renderDetour(detourLabel: string, navigate: () => void, message?: string): ReactNode {
     return (

@@ -13,8 +13,12 @@ import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 import { Surface } from '@/components/layout/Surface';
 import { palette, space } from '@/constants/theme';
-import { describeNextStep, formatBattleTitle, formatDeadline } from '@/domain/battles/battleText';
-import { formatCount } from '@/domain/format/count';
+import {
+  describeNextStep,
+  describeQueue,
+  formatBattleTitle,
+  formatDeadline,
+} from '@/domain/battles/battleText';
 import { useLoadedValue } from '@/hooks/useBattles';
 import { useEnvironment, useFormatter, useToday } from '@/hooks/useEnvironment';
 import { useRequest } from '@/hooks/useRequest';
@@ -39,7 +43,7 @@ function StepCard(props: { icon: IconName; color?: string; text: string }): Reac
 }
 
 export function LiveBattle({ view, banner }: BattleStageProps): ReactNode {
-  const { battle, dueNight, rivalName, queuedCount, startedNightCount } = view;
+  const { battle, dueNight, rivalName, startedNightCount } = view;
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
@@ -66,6 +70,7 @@ export function LiveBattle({ view, banner }: BattleStageProps): ReactNode {
   const forfeitButton = (
     <IconButton icon="flag" label="Forfeit" onPress={() => setIsConfirming(true)} />
   );
+  const queueText = describeQueue(view, formatter);
   const stepText = countsAt
     ? `Your synced night counts once you open its review, or from ${formatDeadline(countsAt, formatter)}.`
     : describeNextStep(view, formatter);
@@ -84,13 +89,7 @@ export function LiveBattle({ view, banner }: BattleStageProps): ReactNode {
       </Entrance>
       <Entrance index={1}>
         <StepCard icon="clock" text={stepText} />
-        {queuedCount > 0 && (
-          <StepCard
-            icon="upload-cloud"
-            color={palette.stardust}
-            text={`${formatCount(queuedCount, 'score is', 'scores are')} waiting to upload. Open Duskwell online before the deadline.`}
-          />
-        )}
+        {queueText && <StepCard icon="upload-cloud" color={palette.stardust} text={queueText} />}
         <RejectionBanners view={view} />
       </Entrance>
       <Entrance index={2}>

@@ -13,7 +13,7 @@ import { useFormatter } from '@/hooks/useEnvironment';
 
 import { PLAYER_COLORS } from './battleStyle';
 
-const SCORE_WIDTH = 32;
+const SCORE_WIDTH = 36;
 const DAY_WIDTH = 36;
 const DAYS_PER_WEEK = 7;
 const MAX_TEXT_SCALE = 1.3;

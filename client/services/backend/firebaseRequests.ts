@@ -36,6 +36,8 @@ import { parseFailure } from './firebaseErrors';
 
 /** The list holds the latest battles only, which bounds its reads and its stored size. */
 const LISTED_BATTLE_COUNT = 100;
+/** A cached snapshot also precedes the server's when online, so it means offline only if it lasts. */
+const CACHE_GRACE_MS = 3000;
 
 function toIdentity({ uid, email }: User): Identity {
   return { uid, email };
@@ -127,14 +129,23 @@ export function subscribeToBattles(
     orderBy('createdAt', 'desc'),
     limit(LISTED_BATTLE_COUNT),
   );
-  return onSnapshot(
+  let offlineTimer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = onSnapshot(
     battleQuery,
     { includeMetadataChanges: true },
     ({ docs, metadata }) => {
-      // Without a connection, Firestore answers from its memory cache, which can be empty.
-      if (metadata.fromCache) onFailure('offline');
+      clearTimeout(offlineTimer);
+      // Firestore's memory cache can be empty or old, so its snapshots never reach `onBattles`.
+      if (metadata.fromCache) offlineTimer = setTimeout(() => onFailure('offline'), CACHE_GRACE_MS);
       else onBattles(docs.flatMap((item) => battleSchema.safeParse(item.data()).data ?? []));
     },
-    (error) => onFailure(parseFailure(error)),
+    (error) => {
+      clearTimeout(offlineTimer);
+      onFailure(parseFailure(error));
+    },
   );
+  return () => {
+    clearTimeout(offlineTimer);
+    unsubscribe();
+  };
 }

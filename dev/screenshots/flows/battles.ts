@@ -59,9 +59,10 @@ function addInvite(page: Page, rivalName: string): Promise<string> {
 export const flows: ScreenshotFlow[] = [
   {
     scenario: SCENARIOS.empty,
-    async run({ page, press, capture, captureFullHeight, updateSettings, restart }) {
+    async run({ page, press, capture, updateSettings, restart }) {
       await press('Battles');
-      await captureFullHeight('signed-out');
+      await page.getByText('Out-sleep a friend').waitFor();
+      await capture('signed-out');
       await press('I have a link');
       await page.getByLabel('Invite link', { exact: true }).fill('hello');
       await press('Open invite');
@@ -106,6 +107,7 @@ export const flows: ScreenshotFlow[] = [
     scenario: SCENARIOS.empty,
     async run({ page, press, capture, captureFullHeight, updateSettings }) {
       await openLink(page, 'malformed');
+      await page.getByText('This challenge is no longer open').waitFor();
       await capture('invite-closed');
       await press('Close');
       await updateSettings({ network: 'offline' });
@@ -171,7 +173,6 @@ export const flows: ScreenshotFlow[] = [
         { nights: 15, stage: 'waiting' },
         { nights: 1, stage: 'waiting' },
       ]);
-      await page.evaluate(() => devControls.restart());
       await press('Battles');
       await captureFullHeight('list');
       const destinations = {
@@ -197,6 +198,30 @@ export const flows: ScreenshotFlow[] = [
       await updateSettings({ network: 'serverFault' });
       await page.getByText('Battles couldn’t be updated').scrollIntoViewIfNeeded();
       await capture('list-failed');
+    },
+  },
+  {
+    scenario: SCENARIOS.empty,
+    async run({ page, press, capture, restart, updateSettings }) {
+      await seedBattles(page, []);
+      await updateSettings({ network: 'pending' });
+      await press('Battles');
+      await capture('list-loading');
+      await updateSettings({ network: 'online' });
+      await seedBattles(page, [LIVE_BATTLE, { nights: 3, stage: 'waiting' }]);
+      const syncedScore = { date: '2027-01-11', score: 90, countsAt: '2027-01-11T08:00:00.000Z' };
+      await page.evaluate(
+        (text) => devControls.services.storage.setItem('duskwell/1/device/firstScores', text),
+        JSON.stringify([syncedScore]),
+      );
+      await restart();
+      await press('Battles');
+      await press(/^Robin, 7-night/);
+      await capture('live-synced-night');
+      await updateSettings({ network: 'offline' });
+      await restart('2027-01-16T08:00:00+01:00');
+      await press('Battles');
+      await capture('list-overdue');
     },
   },
 ];
