@@ -1,20 +1,16 @@
 // Runs inside the test emulators, against a preview that is already built.
 import { openPhone } from '@dev/preview/previewPhone';
-import { startPreviewServer } from '@dev/preview/previewServer';
 import { SCENARIOS } from '@dev/scenarios/scenarios';
+
+import { setUpPreviewServer } from './support/setUpPreviewServer';
 
 const JOURNEY_TIMEOUT_MS = 360_000;
 const STEP_TIMEOUT_MS = 60_000;
 
-let server;
-
-beforeAll(async () => {
-  server = await startPreviewServer();
-});
-afterAll(() => server.close());
+const getServer = setUpPreviewServer();
 
 async function openEmulatorPhone() {
-  const phone = await openPhone(server, {
+  const phone = await openPhone(getServer(), {
     scenario: SCENARIOS.empty,
     settings: { backend: 'test' },
   });

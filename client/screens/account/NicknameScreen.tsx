@@ -34,7 +34,7 @@ export function NicknameScreen(): ReactNode {
     >
       <PageHeading
         title="Your nickname"
-        subtitle="Friends see it on your invites. Battles that have begun keep the old one."
+        subtitle="Friends see it in the battles that you create or accept from now on."
       />
       <FormField
         {...NICKNAME_FIELD}

@@ -49,7 +49,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const submit = form.handleSubmit((values) => request.run(values));
 
   function switchMode(): void {
-    form.clearErrors();
+    form.reset(form.getValues());
     request.clearError();
     navigation.setParams({ mode: isSignUp ? 'signIn' : 'signUp' });
   }
@@ -57,12 +57,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   return (
     <Screen
       header={<NavigationBar exit="close" />}
-      footer={
-        <>
-          <RequestButton label={mode.submitLabel} request={request} onPress={submit} />
-          <ActionButton label={mode.switchLabel} variant="plain" onPress={switchMode} />
-        </>
-      }
+      footer={<RequestButton label={mode.submitLabel} request={request} onPress={submit} />}
     >
       <Column gap={space.lg}>
         <PageHeading title={mode.title} subtitle={mode.subtitle} />
@@ -111,9 +106,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
             />
           )}
         </Row>
+        <ActionButton label={mode.switchLabel} variant="plain" onPress={switchMode} />
         <Footnote>
-          Opponents see your nickname and your battle scores, never your email. Your nights stay on
-          this phone.
+          Opponents get your nickname, time zone and battle scores, never your email. Your nights
+          stay on this phone.
         </Footnote>
       </Column>
     </Screen>
