@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NICKNAME_LENGTH = 24;
+const MAX_NICKNAME_LENGTH = 24;
 
 /** firestore.rules repeats these constraints. The messages are shown beside the form field. */
 export const nicknameSchema = z

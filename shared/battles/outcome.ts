@@ -12,7 +12,7 @@ export function computeTotal(battle: Battle, uid: string): number {
 }
 
 /** The participant with the higher total, or null when the totals are equal. */
-export function findLeaderUid(battle: Battle): string | null {
+function findLeaderUid(battle: Battle): string | null {
   const { creatorUid, opponentUid } = battle;
   if (opponentUid === null) return null;
   const creatorLead = computeTotal(battle, creatorUid) - computeTotal(battle, opponentUid);

@@ -56,6 +56,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   return (
     <Screen
+      scrollKey={route.params.mode}
       header={<NavigationBar exit="close" />}
       footer={<RequestButton label={mode.submitLabel} request={request} onPress={submit} />}
     >
@@ -75,6 +76,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           {...EMAIL_FIELD}
           control={control}
           name="email"
+          onChange={request.clearError}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
@@ -82,6 +84,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         <FormField
           control={control}
           name="password"
+          onChange={request.clearError}
           label="Password"
           placeholder={isSignUp ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
           autoComplete={isSignUp ? 'new-password' : 'current-password'}

@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/layout/RowGroup';
 import { describeHistoryEntry, describeRecord } from '@/domain/battles/battleText';
 import { buildBattleView } from '@/domain/battles/battleView';
 import { useEnvironment, useFormatter } from '@/hooks/useEnvironment';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Battle } from '@shared/battles/battle';
 
 import { OUTCOME_STYLES } from './battleStyle';
@@ -19,6 +20,7 @@ export function BattleHistory({ battles, uid }: { battles: Battle[]; uid: string
   const navigation = useNavigation();
   const formatter = useFormatter();
   const now = useEnvironment((environment) => environment.now);
+  const isCompact = useIsCompact();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   return (
@@ -27,12 +29,15 @@ export function BattleHistory({ battles, uid }: { battles: Battle[]; uid: string
       <RowGroup>
         {battles.slice(0, visibleCount).map((battle) => {
           const view = buildBattleView(battle, uid, [], now);
+          const { title, subtitle, value } = describeHistoryEntry(view, formatter);
           return (
             view.outcome && (
               <ListRow
                 key={battle.id}
                 {...OUTCOME_STYLES[view.outcome]}
-                {...describeHistoryEntry(view, formatter)}
+                title={title}
+                subtitle={isCompact && value ? `${value} · ${subtitle}` : subtitle}
+                value={isCompact ? undefined : value}
                 onPress={() => navigation.navigate('Battle', { battleId: battle.id })}
               />
             )

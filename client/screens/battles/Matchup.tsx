@@ -5,6 +5,7 @@ import { AppText } from '@/components/display/AppText';
 import { Column, Row } from '@/components/layout/Stack';
 import { palette, space } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Avatar } from './Avatar';
 import { PLAYER_COLORS } from './battleStyle';
@@ -17,17 +18,28 @@ interface MatchupProps {
 /** The two players face to face, the user first. */
 export function Matchup({ rivalName, totals }: MatchupProps): ReactNode {
   const ownName = useAccount()?.nickname ?? 'You';
+  const isCompact = useIsCompact();
 
   function renderPlayer(side: 'own' | 'rival', name: string | null, caption: string): ReactNode {
     return (
       <Column gap={totals ? 0 : space.sm} isCentered style={styles.player}>
         <Avatar name={name} color={PLAYER_COLORS[side]} />
         {totals && (
-          <AppText variant="hero" numberOfLines={1} adjustsFontSizeToFit style={styles.total}>
+          <AppText
+            variant={isCompact ? 'figure' : 'hero'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.total}
+          >
             {totals[side]}
           </AppText>
         )}
-        <AppText variant="detail" color={palette.textSecondary} numberOfLines={2} isCentered>
+        <AppText
+          variant="detail"
+          color={palette.textSecondary}
+          numberOfLines={isCompact ? 1 : 2}
+          isCentered
+        >
           {caption}
         </AppText>
       </Column>
@@ -40,7 +52,7 @@ export function Matchup({ rivalName, totals }: MatchupProps): ReactNode {
       <AppText variant="bodyBold" color={palette.textMuted} style={styles.versus}>
         vs
       </AppText>
-      {renderPlayer('rival', rivalName, rivalName ?? 'Your friend')}
+      {renderPlayer('rival', rivalName, rivalName ?? 'Friend')}
     </Row>
   );
 }

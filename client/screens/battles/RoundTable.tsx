@@ -10,6 +10,7 @@ import { describeSide, formatDeadline } from '@/domain/battles/battleText';
 import { listVisibleRounds, type BattleView, type Round } from '@/domain/battles/battleView';
 import { formatCount } from '@/domain/format/count';
 import { useFormatter } from '@/hooks/useEnvironment';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { PLAYER_COLORS } from './battleStyle';
 
@@ -26,6 +27,7 @@ function useTextScale(): number {
 function SideCell({ round, player }: { round: Round; player: keyof Round }): ReactNode {
   const formatter = useFormatter();
   const minWidth = SCORE_WIDTH * useTextScale();
+  const isCompact = useIsCompact();
   const isOwn = player === 'own';
   const { score, status, locksAt } = round[player];
   const isBehind = (score ?? 0) < (round[isOwn ? 'rival' : 'own'].score ?? 0);
@@ -38,20 +40,26 @@ function SideCell({ round, player }: { round: Round; player: keyof Round }): Rea
     queued: 'To upload',
   };
   const caption = status === 'scored' || status === 'unplayed' ? null : captions[status];
+  // A deadline needs the width of both columns on a narrow screen.
+  const hasScoreColumn = !isCompact || caption === null || caption !== ownDeadline;
 
   return (
     <View style={[styles.side, !isOwn && styles.mirrored]}>
-      <AppText
-        variant="bodyBold"
-        color={status === 'scored' && !isBehind ? palette.text : palette.textMuted}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        style={[styles.score, { minWidth, textAlign: isOwn ? 'left' : 'right' }]}
-      >
-        {score ?? (status === 'missed' ? 0 : '–')}
-      </AppText>
+      {hasScoreColumn && (
+        <AppText
+          variant="bodyBold"
+          color={status === 'scored' && !isBehind ? palette.text : palette.textMuted}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.score, { minWidth, textAlign: isOwn ? 'left' : 'right' }]}
+        >
+          {score ?? (status === 'missed' ? 0 : '–')}
+        </AppText>
+      )}
       {caption ? (
         <Row gap={space.xs} style={[styles.caption, isOwn && styles.inward]}>
-          {status === 'queued' && <Icon name="upload-cloud" size={12} color={palette.stardust} />}
+          {status === 'queued' && !isCompact && (
+            <Icon name="upload-cloud" size={12} color={palette.stardust} />
+          )}
           <AppText
             variant="caption"
             color={status === 'queued' ? palette.stardust : palette.textMuted}
@@ -116,7 +124,7 @@ export function RoundTable({ view }: { view: BattleView }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.sm },
-  row: { minHeight: sizes.touchTarget },
+  row: { minHeight: sizes.touchTarget, paddingVertical: space.xs },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   mirrored: { flexDirection: 'row-reverse' },
   score: { flexShrink: 0 },
