@@ -19,12 +19,15 @@ export function listPlayerNights(battle: Battle, uid: string): PlayerNight[] {
 }
 
 export function findPlayerNight(battle: Battle, uid: string, date: string): PlayerNight | null {
-  return listPlayerNights(battle, uid).find((night) => night.date === date) ?? null;
+  const schedule = battle.players[uid]?.schedule ?? [];
+  const index = schedule.findIndex((night) => night.date === date);
+  const night = schedule[index];
+  return night ? { ...night, index, score: battle.scores[uid]?.[index] ?? null } : null;
 }
 
 export function getNightStatus(night: BattleNight, now: Date): NightStatus {
-  if (now < new Date(night.opensAt)) return 'future';
-  return now < new Date(night.locksAt) ? 'open' : 'locked';
+  if (now.getTime() < Date.parse(night.opensAt)) return 'future';
+  return now.getTime() < Date.parse(night.locksAt) ? 'open' : 'locked';
 }
 
 /** The earliest night for which `uid` can still submit a score; its deadline is `locksAt`. */

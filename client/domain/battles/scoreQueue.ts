@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { battleScoreSchema, type Battle } from '@shared/battles/battle';
-import { listPlayerNights } from '@shared/battles/nights';
+import { findPlayerNight } from '@shared/battles/nights';
 
 import type { FirstScore } from './firstScores';
 import { calendarDateSchema } from '../time/calendarDate';
@@ -44,10 +44,10 @@ export function appendMissingScores(
 ): QueuedScore[] {
   const missingScores = battles
     .flatMap((battle) =>
-      listPlayerNights(battle, uid).flatMap(({ date, opensAt, score }): QueuedScore[] => {
-        const first = firstScores.find((entry) => entry.date === date && entry.countsAt === null);
-        if (!first || score !== null) return [];
-        return [{ uid, battleId: battle.id, date, score: first.score, opensAt, rejection: null }];
+      firstScores.flatMap(({ date, score, countsAt }): QueuedScore[] => {
+        const night = findPlayerNight(battle, uid, date);
+        if (countsAt !== null || !night || night.score !== null) return [];
+        return [{ uid, battleId: battle.id, date, score, opensAt: night.opensAt, rejection: null }];
       }),
     )
     .filter((entry) => !queue.some((queued) => hasSameKey(queued, entry)));

@@ -6,8 +6,7 @@ import {
 } from '@/domain/battles/firstScores';
 import { appendMissingScores } from '@/domain/battles/scoreQueue';
 import type { Night } from '@/domain/nights/night';
-import type { CalendarDate } from '@/domain/time/calendarDate';
-import { getNightStatus, listPlayerNights } from '@shared/battles/nights';
+import { shiftDate, toCalendarDate, type CalendarDate } from '@/domain/time/calendarDate';
 
 import { firstScoresDocument, getBattlesDocument, scoreQueueDocument } from './battleDocuments';
 import { accountDocument } from '../account/accountDocuments';
@@ -31,12 +30,10 @@ export async function queueScores(transaction: Transaction, now: Date): Promise<
   const account = await transaction.read(accountDocument);
   if (!account) return;
   const battles = await transaction.read(getBattlesDocument(account.uid, 'open'));
+  if (battles.length === 0) return;
 
-  const openDates = battles
-    .flatMap((battle) => listPlayerNights(battle, account.uid))
-    .filter((night) => getNightStatus(night, now) === 'open')
-    .map(({ date }) => date);
-  for (const date of new Set(openDates)) await recoverFirstScore(transaction, date, now);
+  const today = toCalendarDate(now);
+  for (const date of [shiftDate(today, -1), today]) await recoverFirstScore(transaction, date, now);
 
   const firstScores = await transaction.read(firstScoresDocument);
   await transaction.update(scoreQueueDocument, (queue) =>
