@@ -86,3 +86,12 @@ test('erasing the phone removes the shared files', async () => {
 
   expect(services.shareSheet.sharedItems).toEqual([]);
 });
+
+test('erasing the phone clears the watch', async () => {
+  const { context, services } = await startTestApp();
+  const publishState = jest.spyOn(services.watch, 'publishState');
+
+  await erasePhone(context);
+
+  expect(JSON.parse(publishState.mock.lastCall[0])).toMatchObject({ summary: null });
+});

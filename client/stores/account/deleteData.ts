@@ -3,6 +3,7 @@ import type { CallResult } from '@/services/backend/backend';
 
 import { accountDocument } from './accountDocuments';
 import type { AppContext } from '../appContext';
+import { clearWatchSummary } from '../watch/watchActions';
 
 /** The first step of Delete my data. Without a user, anonymous or not, it needs no network. */
 export async function deleteServerData({
@@ -20,12 +21,13 @@ export async function deleteServerData({
 }
 
 /** The second step, which returns the app to onboarding. Each part can be repeated. */
-export async function erasePhone({ services, database, restartApp }: AppContext): Promise<void> {
-  // Every copy of the user's data outside the database is cleared here, before the database.
+export async function erasePhone(context: AppContext): Promise<void> {
+  const { services, database, restartApp } = context;
   await services.backend.signOut();
   for (const kind of reminderKindSchema.options) await services.notifier.cancel(kind);
   await services.shareSheet.removeTemporaryFiles();
-
   await database.eraseAll();
+  // After the database, so that the watch sync cannot publish the summary again.
+  await clearWatchSummary(context);
   restartApp();
 }
