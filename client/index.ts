@@ -7,10 +7,13 @@ import { App } from './App';
 import type { AppServices } from './services/appServices';
 import { createProjectBackend } from './services/backend/projectBackend';
 import { unavailableBilling } from './services/billing/billing';
+import { phoneClipboard } from './services/clipboard/phoneClipboard';
 import { systemClock } from './services/clock/clock';
 import { phoneConnectivity } from './services/connectivity/phoneConnectivity';
 import { unavailableHealthSource } from './services/health/healthSource';
+import { createPhoneLinks } from './services/links/phoneLinks';
 import { getPhoneLocale } from './services/locale/phoneLocale';
+import { getPhoneTimeZone } from './services/locale/phoneTimeZone';
 import { reloadOnTimeZoneChange } from './services/locale/reloadOnTimeZoneChange';
 import { localNotifier } from './services/notifier/localNotifier';
 import { NativeDateTimePicker } from './services/picker/NativeDateTimePicker';
@@ -34,6 +37,9 @@ const services: AppServices = {
   billing: unavailableBilling,
   backend: createProjectBackend(firebaseProject, phoneSecureStore, phoneConnectivity),
   connectivity: phoneConnectivity,
+  links: createPhoneLinks(),
+  clipboard: phoneClipboard,
+  getTimeZone: getPhoneTimeZone,
   healthSource: unavailableHealthSource,
   watch: createSystemWatchConnection(),
 };

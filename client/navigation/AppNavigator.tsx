@@ -9,6 +9,7 @@ import { EarningsToast } from '@/components/rewards/EarningsToast';
 import { palette } from '@/constants/theme';
 import { useDocument } from '@/hooks/useDocuments';
 import { useEnvironmentSync } from '@/hooks/useEnvironmentSync';
+import { useIncomingLinks } from '@/hooks/useInviteLinks';
 import { useWatchSync } from '@/hooks/useWatch';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { SetupScreen } from '@/screens/onboarding/SetupScreen';
@@ -25,6 +26,15 @@ import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { StardustScreen } from '@/screens/stardust/StardustScreen';
 import { profileDocument } from '@/stores/profile/profile';
 
+import {
+  BattleInviteScreen,
+  BattleScreen,
+  DeleteDataScreen,
+  NewBattleScreen,
+  NicknameScreen,
+  PasswordResetScreen,
+  SignInScreen,
+} from './battleScreens';
 import {
   ArchetypeScreen,
   HealthSignalsScreen,
@@ -68,6 +78,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const hasProfile = useDocument(profileDocument) !== null;
   useEnvironmentSync();
   useWatchSync();
+  useIncomingLinks(hasProfile);
 
   return (
     <NavigationContainer
@@ -88,6 +99,9 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
             <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Stardust" component={StardustScreen} />
             <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
+            <Stack.Screen name="Battle" component={BattleScreen} />
+            <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
             <Stack.Group screenOptions={TASK_OPTIONS}>
               <Stack.Screen name="NightWizard" component={NightWizardScreen} />
               <Stack.Screen name="MorningReview" component={MorningReviewScreen} />
@@ -96,6 +110,10 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
               <Stack.Screen name="Journal" component={JournalScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
               <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+              <Stack.Screen name="NewBattle" component={NewBattleScreen} />
+              <Stack.Screen name="BattleInvite" component={BattleInviteScreen} />
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="Nickname" component={NicknameScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -15,6 +15,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Today: 'moon',
   Insights: 'bar-chart-2',
   Coach: 'message-circle',
+  Battles: 'users',
 };
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useBattleSync } from '@/hooks/useBattleSync';
+import { usePendingInvite } from '@/hooks/useInviteLinks';
 import { useReminders } from '@/hooks/useReminders';
 import { useRoutineDayStart } from '@/hooks/useRoutine';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 
+import { BattlesScreen } from './battleScreens';
 import { FloatingTabBar } from './FloatingTabBar';
 import { InsightsScreen } from './insightScreens';
 import { createLazyScreen, renderWithSuspense } from './lazyScreen';
@@ -18,6 +21,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   useRoutineDayStart();
   useReminders();
+  useBattleSync();
+  usePendingInvite();
 
   return (
     <Tab.Navigator
@@ -28,6 +33,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Today" component={DashboardScreen} />
       <Tab.Screen name="Insights" component={InsightsScreen} options={{ freezeOnBlur: true }} />
       <Tab.Screen name="Coach" component={CoachScreen} />
+      <Tab.Screen name="Battles" component={BattlesScreen} />
     </Tab.Navigator>
   );
 }

@@ -2,11 +2,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CalendarDate } from '@/domain/time/calendarDate';
+import type { Battle } from '@shared/battles/battle';
 
 export type TabRoutes = {
   Today: undefined;
   Insights: undefined;
   Coach: undefined;
+  Battles: undefined;
 };
 
 export type StackRoutes = {
@@ -31,6 +33,15 @@ export type StackRoutes = {
   AppSettings: undefined;
   Privacy: undefined;
   EditProfile: { section: 'about' | 'schedule' };
+  /** A rematch names the previous battle's length and rival. */
+  NewBattle: { nights: Battle['nights']; rivalName: string | null } | undefined;
+  Battle: { battleId: string };
+  /** `battleId` is null for a malformed link. */
+  BattleInvite: { battleId: string | null };
+  SignIn: { mode: 'signUp' | 'signIn' };
+  PasswordReset: { email: string };
+  Nickname: undefined;
+  DeleteData: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

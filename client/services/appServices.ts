@@ -2,9 +2,11 @@ import type { LocaleSettings } from '@/domain/format/dateFormatter';
 
 import type { Backend } from './backend/backend';
 import type { Billing } from './billing/billing';
+import type { Clipboard } from './clipboard/clipboard';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
 import type { HealthSource } from './health/healthSource';
+import type { Links } from './links/links';
 import type { Notifier } from './notifier/notifier';
 import type { DateTimePicker } from './picker/dateTimePicker';
 import type { ShareSheet } from './sharing/shareSheet';
@@ -23,6 +25,10 @@ export interface AppServices {
   billing: Billing;
   backend: Backend;
   connectivity: Connectivity;
+  links: Links;
+  clipboard: Clipboard;
+  /** The phone's IANA time zone name. */
+  getTimeZone: () => string;
   healthSource: HealthSource;
   watch: WatchConnection;
 }

@@ -1,6 +1,7 @@
 import { getMonthKey, getRoutineDay, getTrailingRange } from '@/domain/time/calendarDate';
 import type { AppServices } from '@/services/appServices';
 
+import { accountDocument } from './account/accountDocuments';
 import type { AppContext } from './appContext';
 import { createEnvironmentStore } from './environment';
 import { nightCollection, nightCountsDocument } from './nights/nightDocuments';
@@ -29,6 +30,7 @@ const STARTUP_DOCUMENTS: StoredDocument<unknown>[] = [
   equipmentDocument,
   entitlementDocument,
   reminderSettingsDocument,
+  accountDocument,
 ];
 
 /** Opens storage and loads what the Dashboard needs, however long the history is. */

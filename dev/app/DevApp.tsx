@@ -10,12 +10,12 @@ import { devControls } from './devControls';
 import { DevMenu } from './DevMenu';
 
 export function DevApp(): ReactNode {
-  const { isRunning, launchCount } = useStore(devControls.session);
+  const { isRunning, launchCount, appServices } = useStore(devControls.session);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <View style={styles.root}>
       {isRunning ? (
-        <App key={launchCount} services={devControls.services} />
+        <App key={launchCount} services={appServices} />
       ) : (
         <ActivityIndicator color={palette.action} style={styles.root} />
       )}

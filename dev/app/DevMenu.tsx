@@ -11,10 +11,11 @@ import { reminderKindSchema } from '@/domain/routine/reminders';
 import { watchActivitySchema } from '@/domain/watch/contract';
 
 import { devControls } from './devControls';
+import { TEST_LOGINS } from '../backend/devBackends';
 import type { DevSettings } from '../fakes/devSettings';
 import { SCENARIOS } from '../scenarios/scenarios';
 
-const { settings, services, restart, loadScenario } = devControls;
+const { settings, services, backends, restart, loadScenario } = devControls;
 
 const CLOCK_STEP_HOURS = { '−1 day': -24, '−1 h': -1, '+1 h': 1, '+1 day': 24, '+30 days': 720 };
 
@@ -106,6 +107,19 @@ export function DevMenu({ onClose }: { onClose: () => void }): ReactNode {
           ['Restart', () => restart()],
           ['Remove subscription', () => restart(async () => settings.setState({ purchase: null }))],
         ])}
+        {renderCommands(
+          'Test login',
+          TEST_LOGINS.map((name) => [name, () => restart(() => backends.signInTestUser(name))]),
+        )}
+        {renderCommands(
+          'Backend',
+          (['dev', 'fake', 'none'] as const).map((backend) => [
+            backend,
+            () => restart(async () => settings.setState({ backend })),
+          ]),
+          `Now: ${state.backend}`,
+        )}
+        {renderSetting('network', ['online', 'offline', 'timeout', 'serverFault', 'pending'])}
         {renderSetting('billingBehavior', [
           'succeed',
           'cancel',

@@ -3,7 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Night } from '@/domain/nights/night';
 
 import { createDevServices, deviceStorage } from './createDevServices';
+import { createDevBackends } from '../backend/devBackends';
 import { createDevSettings, type DevSettings } from '../fakes/devSettings';
+import { addFakeBattle, seedBattles } from '../scenarios/battleScenarios';
 import { seedNights } from '../scenarios/insightScenarios';
 import type { Scenario } from '../scenarios/scenarios';
 import { seedScenario } from '../scenarios/seedScenario';
@@ -12,14 +14,21 @@ const SETTINGS_KEY = 'dev/settings';
 
 const settings = createDevSettings();
 const services = createDevServices(settings);
+const backends = createDevBackends(settings, services);
 
 /** The app is unmounted while `isRunning` is false. A new `launchCount` remounts it. */
-const session = createStore(() => ({ isRunning: false, launchCount: 0 }));
+const session = createStore(() => ({
+  isRunning: false,
+  launchCount: 0,
+  appServices: backends.getAppServices(),
+}));
 
 /** Stops the app, runs `prepare`, and starts the app again from storage. */
-async function restart(prepare?: () => Promise<void>): Promise<void> {
+async function restart(prepare?: () => Promise<unknown>): Promise<void> {
   session.setState({ isRunning: false });
   await prepare?.();
+  await backends.syncServerClock();
+  session.setState({ appServices: backends.getAppServices() });
   session.setState(({ launchCount }) => ({ isRunning: true, launchCount: launchCount + 1 }));
 }
 
@@ -27,6 +36,7 @@ async function restart(prepare?: () => Promise<void>): Promise<void> {
 function loadScenario(scenario: Scenario | null): Promise<void> {
   return restart(async () => {
     settings.setState({ storageFault: 'none' });
+    await backends.getAppServices().backend.signOut();
     const keys = await deviceStorage.getAllKeys();
     const appKeys = keys.filter((key) => key !== SETTINGS_KEY);
     if (appKeys.length > 0) await deviceStorage.multiRemove(appKeys);
@@ -52,11 +62,14 @@ function launch(): Promise<void> {
 export const devControls = {
   settings,
   services,
+  backends,
   session,
   launch,
   restart,
   loadScenario,
   addNights,
+  seedBattles,
+  addFakeBattle,
 };
 
 export type DevControls = typeof devControls;

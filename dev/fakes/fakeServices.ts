@@ -5,9 +5,11 @@ import { createAdjustableClock, type AdjustableClock } from './adjustableClock';
 import type { DevSettingsStore } from './devSettings';
 import { createFakeBackend, type FakeBackend } from './fakeBackend';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeClipboard } from './fakeClipboard';
 import { createFakeCoachHandler } from './fakeCoachHandler';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { createFakeHealthSource } from './fakeHealthSource';
+import { createFakeLinks, type FakeLinks } from './fakeLinks';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakeServer } from './fakeServer';
 import { createFakeShareSheet } from './fakeShareSheet';
@@ -19,6 +21,7 @@ export interface FakeServices extends AppServices {
   notifier: FakeNotifier;
   watch: FakeWatch;
   backend: FakeBackend;
+  links: FakeLinks;
 }
 
 /** Services that run on Node alone. The dev entry replaces those that a phone can provide. */
@@ -43,6 +46,9 @@ export function createFakeServices(
     billing: createFakeBilling(settings, clock),
     backend,
     connectivity: createFakeConnectivity(settings),
+    links: createFakeLinks(),
+    clipboard: createFakeClipboard(),
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     healthSource: createFakeHealthSource(settings),
     watch: createFakeWatch(settings, clock),
   };

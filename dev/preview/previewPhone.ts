@@ -72,6 +72,7 @@ export async function openPhone(
   await phone.updateSettings({
     clockOffsetMs: Date.parse(time) - Date.now(),
     purchase: options.isPremium ? createFakeEntitlement('year', new Date(time)) : null,
+    backend: 'fake',
     ...options.settings,
   });
   await page.evaluate((value) => devControls.loadScenario(value), scenario);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { palette, radius, sizes, space, textStyles } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { Column } from '../layout/Stack';
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {

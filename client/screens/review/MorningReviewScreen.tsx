@@ -7,6 +7,7 @@ import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 import { computeBaseline, getBaselineRange } from '@/domain/nights/baseline';
 import { getTrailingRange, type CalendarDate } from '@/domain/time/calendarDate';
+import { useReviewedScore } from '@/hooks/useBattleSync';
 import { combineLoads, mapLoad, useRange, type Load } from '@/hooks/useDocuments';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 import { useNightDeletion } from '@/hooks/useNightDeletion';
@@ -42,6 +43,7 @@ export function MorningReviewScreen({
   const { formatDate } = useFormatter();
   const title = date >= useToday() ? 'Morning review' : formatDate(date);
   const load = useReview(date);
+  useReviewedScore(date);
   const review = load.status === 'ready' ? load.value : null;
   const deleteNight = useNightDeletion(() => {
     // A retry from the notice can succeed after the user has left this screen.

@@ -5,6 +5,7 @@ import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 
+import { AccountSection } from './AccountSection';
 import { CoachSection } from './CoachSection';
 import { PrivacyRow } from './PrivacyRow';
 import { ProfileSection } from './ProfileSection';
@@ -21,6 +22,7 @@ export function AppSettingsScreen(): ReactNode {
         <CoachSection />
         <RemindersSection />
         <WatchSection />
+        <AccountSection />
         <PrivacyRow />
         <Footnote>
           Duskwell is a sleep coach, not a medical device. Talk to a doctor about anything that

@@ -72,6 +72,7 @@ describe('saving', () => {
       'nightCounts',
       'rewards/2027-01',
       'rewardIndex',
+      'device/firstScores',
     ]);
   });
 });

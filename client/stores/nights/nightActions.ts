@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
 import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
+import { recordBattleScore } from '../battles/queueScores';
 import { putItem, readItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
 import { grantRewards } from '../rewards/grantRewards';
@@ -50,6 +51,7 @@ export async function recordNight(
   await putNight(transaction, night);
   await grantRewards(transaction, listNightRewards(night, now), now);
   await advanceQuestsAndStreak(transaction, now);
+  await recordBattleScore(transaction, night, now);
 }
 
 /** Returns what `restoreNight` needs to undo the deletion. Rewards are not taken back. */
