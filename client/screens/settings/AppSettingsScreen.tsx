@@ -5,6 +5,7 @@ import { Entrance } from '@/components/layout/Entrance';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 
+import { AccountSection } from './AccountSection';
 import { CoachSection } from './CoachSection';
 import { DataSection } from './DataSection';
 import { PrivacyRow } from './PrivacyRow';
@@ -23,6 +24,7 @@ export function AppSettingsScreen(): ReactNode {
         <DataSection />
         <RemindersSection />
         <WatchSection />
+        <AccountSection />
         <PrivacyRow />
         <Footnote>
           Duskwell is a sleep coach, not a medical device. Talk to a doctor about anything that

@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
 import { briefCollection, nightCollection, putNight, removeNight } from './nightDocuments';
+import { recordBattleScore } from '../battles/queueScores';
 import { markNightDeleted } from '../health/healthDocuments';
 import { putItem, readItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
@@ -54,6 +55,7 @@ export async function recordNight(
   await putNight(transaction, night);
   await grantRewards(transaction, listNightRewards(night, now), now);
   await advanceQuestsAndStreak(transaction, now);
+  await recordBattleScore(transaction, night, now);
 }
 
 /** Returns what `restoreNight` needs to undo the deletion. Rewards are not taken back. */
