@@ -41,39 +41,19 @@ import {
   PatternsScreen,
   SleepAgeScreen,
 } from './insightScreens';
-import { createLazyScreen, renderWithSuspense } from './lazyScreen';
+import { renderWithSuspense } from './lazyScreen';
+import {
+  BackupScreen,
+  DataSourceScreen,
+  ExportScreen,
+  ImportScreen,
+  MorningReviewScreen,
+  NightWizardScreen,
+  RestoreScreen,
+} from './nightScreens';
 import { PrivacyLinkHandler } from './PrivacyLinkHandler';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
-
-const MorningReviewScreen = createLazyScreen(
-  () => import('@/screens/review/MorningReviewScreen'),
-  'MorningReviewScreen',
-);
-const NightWizardScreen = createLazyScreen(
-  () => import('@/screens/wizard/NightWizardScreen'),
-  'NightWizardScreen',
-);
-const DataSourceScreen = createLazyScreen(
-  () => import('@/screens/dataSource/DataSourceScreen'),
-  'DataSourceScreen',
-);
-const ImportScreen = createLazyScreen(
-  () => import('@/screens/import/ImportScreen'),
-  'ImportScreen',
-);
-const ExportScreen = createLazyScreen(
-  () => import('@/screens/history/ExportScreen'),
-  'ExportScreen',
-);
-const BackupScreen = createLazyScreen(
-  () => import('@/screens/backup/BackupScreen'),
-  'BackupScreen',
-);
-const RestoreScreen = createLazyScreen(
-  () => import('@/screens/backup/RestoreScreen'),
-  'RestoreScreen',
-);
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -107,7 +87,16 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenLayout={renderWithSuspense} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderWithSuspense}
+        screenOptions={{ headerShown: false }}
+        layout={({ children, state }) => (
+          <>
+            {children}
+            {hasProfile && <EarningsToast isOverTabs={state.index === 0} />}
+          </>
+        )}
+      >
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -155,7 +144,6 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
         <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
       <PrivacyLinkHandler />
-      {hasProfile && <EarningsToast />}
     </NavigationContainer>
   );
 }

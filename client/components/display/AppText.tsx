@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { palette, textStyles } from '@/constants/theme';
 
-export type TextVariant = keyof typeof textStyles;
+type TextVariant = keyof typeof textStyles;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radius, sizes, space, withAlpha } from '@/constants/theme';
 import { useRewardTotals } from '@/hooks/useRewards';
@@ -11,13 +12,17 @@ import { Entrance } from '../layout/Entrance';
 import { useBottomInset } from '../layout/Screen';
 
 const VISIBLE_MS = 2200;
-/** Keeps the toast above a two-button footer, and above a notice. */
-const FOOTER_CLEARANCE = 148;
+
+interface EarningsToastProps {
+  /** A tab's header holds controls, so there the toast moves from the title to the tab bar. */
+  isOverTabs: boolean;
+}
 
 /** Announces new XP over whichever screen earned it, with the Stardust that came with it. */
-export function EarningsToast(): ReactNode {
+export function EarningsToast({ isOverTabs }: EarningsToastProps): ReactNode {
   const { xp, stardust } = useRewardTotals();
-  const bottom = useBottomInset() + FOOTER_CLEARANCE;
+  const top = useSafeAreaInsets().top + space.sm;
+  const bottom = useBottomInset() + sizes.tabBar + space.md;
   const [announced, setAnnounced] = useState({ xp, stardust });
   const gainedXp = xp - announced.xp;
   const gainedStardust = stardust - announced.stardust;
@@ -39,7 +44,7 @@ export function EarningsToast(): ReactNode {
 
   if (gainedXp <= 0) return null;
   return (
-    <View aria-hidden style={[styles.overlay, { bottom }]}>
+    <View aria-hidden style={[styles.overlay, isOverTabs ? { bottom } : { top }]}>
       <Entrance style={styles.pill}>
         <Icon name="award" size={16} color={palette.coach} />
         <AppText variant="bodyBold">+{gainedXp} XP</AppText>
@@ -63,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    minWidth: 150,
+    minWidth: 170,
     minHeight: sizes.touchTarget,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,

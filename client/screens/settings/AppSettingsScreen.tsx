@@ -20,9 +20,9 @@ export function AppSettingsScreen(): ReactNode {
       <Entrance>
         <SubscriptionRow />
         <ProfileSection />
+        <RemindersSection />
         <CoachSection />
         <DataSection />
-        <RemindersSection />
         <WatchSection />
         <AccountSection />
         <PrivacyRow />

@@ -44,7 +44,7 @@ const SHARED_DATA: Benefit[] = [
     color: palette.coach,
     title: 'When you use the cloud coach',
     description:
-      'Your question’s topic and the numbers of your last 14 nights go to Google Gemini, without names or dates. Our server counts replies by a random ID.',
+      'Your question’s topic and the numbers of your last 14 nights and check-ins go to Google Gemini, without names or dates. Our server counts replies by a random ID.',
   },
   {
     icon: 'star',
@@ -74,8 +74,9 @@ export function PrivacyScreen(): ReactNode {
           <BenefitList benefits={SHARED_DATA} />
         </Surface>
         <Footnote>
-          A paired watch gets last night’s score and your ring. Your phone’s own backup can include
-          Duskwell’s data. “Delete my data” in Settings removes it from this phone and our server.
+          A paired watch gets last night’s score and your ring, on Wear OS sometimes by way of
+          Google. Your phone’s own backup can include Duskwell’s data. “Delete my data” in Settings
+          removes it from this phone and our server.
         </Footnote>
       </Entrance>
     </Screen>

@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: 'text/csv' | 'application/json';
   text: string;

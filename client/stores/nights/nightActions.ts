@@ -1,6 +1,6 @@
 import type { Brief } from '@/domain/brief/brief';
 import type { Night } from '@/domain/nights/night';
-import { listNightRewards } from '@/domain/rewards/rewards';
+import { createHighScoreReward, listNightRewards } from '@/domain/rewards/rewards';
 import type { CalendarDate } from '@/domain/time/calendarDate';
 
 import type { AppContext } from '../appContext';
@@ -9,7 +9,7 @@ import { recordBattleScore } from '../battles/queueScores';
 import { markNightDeleted } from '../health/healthDocuments';
 import { putItem, readItem } from '../persistence/monthlyCollection';
 import type { Transaction } from '../persistence/storedDocument';
-import { grantRewards } from '../rewards/grantRewards';
+import { grantRewards, isRewardGranted } from '../rewards/grantRewards';
 import { advanceQuestsAndStreak } from '../routine/advanceQuestsAndStreak';
 
 interface SaveNightRequest {
@@ -37,23 +37,30 @@ export function saveNight(
     if (existingNight && night.date !== originalDate && !canReplace) {
       return { status: 'conflict', existingNight };
     }
-    if (originalDate && originalDate !== night.date) {
+    const isMoved = originalDate !== undefined && originalDate !== night.date;
+    if (isMoved) {
       await removeNight(transaction, originalDate);
       await markNightDeleted(transaction, originalDate);
     }
-    await recordNight(transaction, night, services.clock.getCurrentTime());
+    const wasRewarded =
+      isMoved && (await isRewardGranted(transaction, createHighScoreReward(originalDate)));
+    await recordNight(transaction, night, services.clock.getCurrentTime(), { wasRewarded });
     return { status: 'saved', night };
   });
 }
 
-/** Stores `night` together with everything that follows from logging it. */
+/**
+ * Stores `night` together with everything that follows from logging it. `wasRewarded` is for a
+ * night that earned its Stardust under another date.
+ */
 export async function recordNight(
   transaction: Transaction,
   night: Night,
   now: Date,
+  { wasRewarded = false } = {},
 ): Promise<void> {
   await putNight(transaction, night);
-  await grantRewards(transaction, listNightRewards(night, now), now);
+  if (!wasRewarded) await grantRewards(transaction, listNightRewards(night, now), now);
   await advanceQuestsAndStreak(transaction, now);
   await recordBattleScore(transaction, night, now);
 }

@@ -6,12 +6,24 @@ import {
   getOneTimeKey,
   isOneTimeReward,
   type Reward,
+  type RewardEvent,
 } from '@/domain/rewards/rewards';
 import { getMonthKey } from '@/domain/time/calendarDate';
 
 import { rewardCollection, rewardIndexDocument } from './rewardDocuments';
-import type { Transaction } from '../persistence/storedDocument';
+import type { StoredDocument, Transaction } from '../persistence/storedDocument';
 import { entitlementDocument, selectPlan } from '../premium/entitlement';
+
+function getMonthDocument({ date }: Reward): StoredDocument<RewardEvent[]> {
+  return rewardCollection.getMonthDocument(getMonthKey(date));
+}
+
+export async function isRewardGranted(transaction: Transaction, reward: Reward): Promise<boolean> {
+  const index = await transaction.read(rewardIndexDocument);
+  if (isOneTimeReward(reward)) return index.oneTimeKeys.includes(getOneTimeKey(reward));
+  if (index.latestKeys.includes(getDatedKey(reward))) return true;
+  return containsReward(await transaction.read(getMonthDocument(reward)), reward);
+}
 
 /** Appends each of `rewards` that has not been granted before. */
 export async function grantRewards(
@@ -22,17 +34,12 @@ export async function grantRewards(
   const plan = selectPlan(await transaction.read(entitlementDocument), now);
 
   for (const reward of rewards) {
-    const index = await transaction.read(rewardIndexDocument);
-    const monthDocument = rewardCollection.getMonthDocument(getMonthKey(reward.date));
-    const isGranted = isOneTimeReward(reward)
-      ? index.oneTimeKeys.includes(getOneTimeKey(reward))
-      : index.latestKeys.includes(getDatedKey(reward)) ||
-        containsReward(await transaction.read(monthDocument), reward);
-    if (isGranted) continue;
+    if (await isRewardGranted(transaction, reward)) continue;
 
+    const index = await transaction.read(rewardIndexDocument);
     const levelXp = computeLevelXpGain(reward.xp, getRewardTotals(index).levelXp, plan);
     const event = { ...reward, levelXp };
-    await transaction.update(monthDocument, (events) => [
+    await transaction.update(getMonthDocument(reward), (events) => [
       ...events.filter(({ date }) => date <= event.date),
       event,
       ...events.filter(({ date }) => date > event.date),

@@ -5,6 +5,7 @@ import { ACTIVITY_KINDS } from '@/domain/routine/activities';
 import { computeCurrentStreak } from '@/domain/routine/streak';
 import { shiftDate } from '@/domain/time/calendarDate';
 import { SCENARIOS } from '@dev/scenarios/scenarios';
+import { buildNight } from '@tests/support/builders';
 import {
   completeActivities,
   logNight,
@@ -15,7 +16,7 @@ import {
 
 import { forgeAndEquip } from './collectibles';
 import { rewardIndexDocument } from './rewardDocuments';
-import { deleteNight } from '../nights/nightActions';
+import { deleteNight, saveNight } from '../nights/nightActions';
 import { purchasePremium } from '../premium/entitlement';
 import { completeActivity } from '../routine/routineActions';
 import { routineDayCollection } from '../routine/routineDocuments';
@@ -107,6 +108,16 @@ describe('nothing is earned twice by', () => {
     await logNight(app);
 
     await logNight(app, { restfulness: 5 });
+
+    expect(await readRewardTotals(app)).toMatchObject({ xp: 25, stardust: 8 });
+  });
+
+  test('editing a night’s date', async () => {
+    const app = await startTestApp();
+    await logNight(app);
+
+    const night = buildNight({ date: '2027-01-10' });
+    await saveNight(app.context, { night, originalDate: '2027-01-11', canReplace: false });
 
     expect(await readRewardTotals(app)).toMatchObject({ xp: 25, stardust: 8 });
   });

@@ -13,7 +13,7 @@ export interface Term {
   maxGapLength: number;
 }
 
-export interface Phrase {
+interface Phrase {
   rule: Rule;
   role: PhraseRole;
   terms: Term[];

@@ -11,7 +11,7 @@ import type { Topic } from '@shared/coach/question';
  * - `<start>` and `<end>` match the boundaries of the text.
  * - `<boundary>` matches the end of the text, or the first word after punctuation.
  */
-export type PhraseList = string;
+type PhraseList = string;
 
 export const MAX_GAP_LENGTH = 4;
 export const MIN_MANY_VALUE = 5;

@@ -1,0 +1,3 @@
+import { buildPreview } from './buildPreview';
+
+buildPreview();
