@@ -15,12 +15,7 @@ export interface PreviewServer {
 
 /** Serves the built preview on a free loopback port, and starts a browser for it. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const serveFile = sirv(PREVIEW_DIRECTORY, { single: true });
-  const server = createServer((request, response) => {
-    // The export has no icon, and the browser would log its 404 as a page error.
-    if (request.url === '/favicon.ico') response.writeHead(204).end();
-    else serveFile(request, response);
-  }).listen(0, '127.0.0.1');
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const browser = await launchChromium();
   return {
