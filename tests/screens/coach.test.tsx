@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { askCoach } from '@/stores/coach/askCoach';
+import { MAX_EXCHANGES_PER_MONTH, putExchange } from '@/stores/coach/chatHistory';
 import { updateProfile } from '@/stores/profile/profile';
 import { startHeadlessApp } from '@dev/scenarios/seedScenario';
 import {
@@ -41,6 +43,20 @@ describe('chat', () => {
     }
     await press('Show earlier messages');
     expect(await screen.findByText('question of month 01')).toBeOnTheScreen();
+  });
+
+  test('a full month states its limit', async () => {
+    const { services, restart } = await launchApp();
+    const context = await startHeadlessApp(services);
+    const exchange = await askCoach(context, { id: '0', text: 'hi' });
+    await context.database.runTransaction(async (transaction) => {
+      for (let index = 1; index < MAX_EXCHANGES_PER_MONTH; index += 1) {
+        await putExchange(transaction, { ...exchange, id: String(index) });
+      }
+    });
+    await restart();
+    await openCoach();
+    expect(await screen.findByText(/keeps your latest 200 questions/)).toBeOnTheScreen();
   });
 
   test('clearing returns to the welcome', async () => {

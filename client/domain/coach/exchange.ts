@@ -29,7 +29,7 @@ export const exchangeSchema = z.object({
 export type Exchange = z.infer<typeof exchangeSchema>;
 
 /** The question that a follow-up sent at `now` refers to. `history` is oldest first. */
-export function findOpenQuestion(history: Exchange[], now: Date): ParsedQuestion | null {
+export function findPreviousQuestion(history: Exchange[], now: Date): ParsedQuestion | null {
   const latest = history.at(-1);
   const isOpen = latest && differenceInMinutes(now, latest.createdAt) < FOLLOW_UP_WINDOW_MIN;
   return isOpen ? latest.question : null;

@@ -106,6 +106,42 @@ test('a complaint is acknowledged, not called typical', () => {
   expect(text).not.toContain('typical');
 });
 
+test('a complaint gets a referral even when the numbers are typical', () => {
+  expect(getReplyText('do i have insomnia')).toContain('a doctor can help');
+});
+
+test('two weeks of slow onset are not called one bad night', () => {
+  const data = buildCoachData({ nights: buildNights(14, TODAY, { latencyMin: 50 }) });
+  expect(getReplyText('cant sleep', data)).not.toContain('one bad night');
+});
+
+test('unlogged snoring does not dismiss a witnessed pause in breathing', () => {
+  expect(getReplyText('my wife says i stop breathing')).toContain('take it seriously');
+});
+
+test('earplugs are not advised to someone who must hear a child', () => {
+  expect(getReplyText('baby keeps waking me up')).toContain('unless you need to hear a child');
+});
+
+test('a summary names the highest and the lowest score', () => {
+  const nights = [buildNight({ date: '2027-01-10', awakenings: 4 }), buildNight({ date: TODAY })];
+  expect(getReplyText('best night this week?', buildCoachData({ nights }))).toMatch(
+    /highest score was 96 \(Mon.*lowest \d+ \(Sun/,
+  );
+});
+
+test('"is my deep sleep ok" starts with the figure', () => {
+  expect(getReplyText('is my deep sleep ok')).toMatch(/^Over the last 14 days deep sleep/);
+});
+
+test.each([
+  ['can i catch up on the weekend', 'schedule'],
+  ['should i stay up all night to reset', 'latency'],
+  ['i slept like a baby', 'environment'],
+])('"%s" is not about %s', (text, topic) => {
+  expect(parseQuestion(text).topics).not.toContain(topic);
+});
+
 describe('habits', () => {
   test('a link states the difference between the two groups of nights', () => {
     expect(getReplyText('is coffee hurting my sleep', buildCaffeineData())).toContain(

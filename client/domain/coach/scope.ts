@@ -62,7 +62,7 @@ const RANGES = {
   },
 } as const satisfies Record<RangePeriod, unknown>;
 
-function describeThinData(nightCount: number): string | null {
+function describeSmallSample(nightCount: number): string | null {
   if (nightCount >= MIN_RELIABLE_NIGHT_COUNT) return null;
   return `${nightCount === 1 ? 'One night is' : 'Two nights are'} too little to call a pattern.`;
 }
@@ -84,7 +84,7 @@ function selectLatestNight(data: CoachData, night: Night): Scope {
     nights: [night],
     reference: baselineNights.length > 0 ? { ...referenceWording, nights: baselineNights } : null,
     substitutionNote: null,
-    caveat: describeThinData(data.nights.length),
+    caveat: describeSmallSample(data.nights.length),
   };
 }
 
@@ -109,7 +109,7 @@ function selectRange(data: CoachData, period: RangePeriod, latestNight: Night): 
         ? { nights: earlierNights, label: labels[1], name: referenceName }
         : null,
     substitutionNote: null,
-    caveat: describeThinData(nights.length),
+    caveat: describeSmallSample(nights.length),
   };
 }
 

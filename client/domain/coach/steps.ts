@@ -62,33 +62,33 @@ export function describeSteps(data: CoachData): Record<StepKind, string> {
   const { bedtimeTarget, wakeTarget } = profile;
   const plan = computeEveningPlan(bedtimeTarget);
   const bedtime = suggestBedtime(profile, goalMin);
-  const stateTime = (time: ClockTime): string => emphasize(formatter.formatTime(time));
-  const stateCutoff = (leadMin: number): string =>
-    stateTime(shiftClockTime(bedtimeTarget, -leadMin));
+  const emphasizeTime = (time: ClockTime): string => emphasize(formatter.formatTime(time));
+  const emphasizeCutoff = (leadMin: number): string =>
+    emphasizeTime(shiftClockTime(bedtimeTarget, -leadMin));
   const bedtimeClause = `For your ${formatter.formatTime(bedtimeTarget)} bedtime,`;
 
   return {
-    alcohol: `${bedtimeClause} have no alcohol after ${stateCutoff(LEAD_MIN.alcohol)}.`,
-    bedroom: `Keep the bedroom dark, quiet and ${emphasize('on the cool side')}. Earplugs and an eye mask are easy things to try.`,
-    bedtime: `Be in bed by ${stateTime(bedtime)} to leave room for ${formatDuration(goalMin)} of sleep before ${formatter.formatTime(wakeTarget)}.`,
-    breathing: `Try the ${emphasize('4-7-8 breathing')} in your routine at ${stateTime(plan.windDown)}.`,
-    caffeine: `${bedtimeClause} have your last caffeine by ${stateTime(plan.lastCaffeine)}.`,
+    alcohol: `${bedtimeClause} have no alcohol after ${emphasizeCutoff(LEAD_MIN.alcohol)}.`,
+    bedroom: `Keep the bedroom dark, quiet and ${emphasize('on the cool side')}. Try an eye mask, and earplugs unless you need to hear a child or an alarm.`,
+    bedtime: `Be in bed by ${emphasizeTime(bedtime)} to leave room for ${formatDuration(goalMin)} of sleep before ${formatter.formatTime(wakeTarget)}.`,
+    breathing: `Try the ${emphasize('4-7-8 breathing')} in your routine at ${emphasizeTime(plan.windDown)}.`,
+    caffeine: `${bedtimeClause} have your last caffeine by ${emphasizeTime(plan.lastCaffeine)}.`,
     clock: `When you wake, ${emphasize('leave the clock and your phone alone')}, and keep the lights low.`,
     darkness: `Wear sunglasses on the way home from a night shift, and sleep behind ${emphasize('blackout curtains')} or an eye mask.`,
-    exercise: `Move for about 30 minutes on most days, and finish hard workouts by ${stateCutoff(LEAD_MIN.exercise)}.`,
+    exercise: `Move for about 30 minutes on most days, and finish hard workouts by ${emphasizeCutoff(LEAD_MIN.exercise)}.`,
     heartDoctor: `${emphasize('Tell a doctor')} if a racing heart keeps coming back. With chest pain or breathlessness, call your emergency number.`,
-    journal: `At ${stateTime(plan.windDown)}, write down what is on your mind and one thing you’ll do about it.`,
+    journal: `At ${emphasizeTime(plan.windDown)}, write down what is on your mind and one thing you’ll do about it.`,
     leaveBed: `If sleep hasn’t come after ${emphasize('about 20 minutes')}, get up and do something quiet in dim light until you feel drowsy.`,
     light: `Get ${emphasize('bright light')} soon after you get up at ${formatter.formatTime(wakeTarget)}.`,
-    meal: `${bedtimeClause} finish your main meal by ${stateCutoff(LEAD_MIN.meal)}.`,
-    nap: `Keep a nap to ${emphasize('20 minutes')}, and finish it by ${stateCutoff(LEAD_MIN.nap)}.`,
-    screens: `Put screens away at ${stateTime(plan.screensOff)}, and charge your phone out of reach.`,
+    meal: `${bedtimeClause} finish your main meal by ${emphasizeCutoff(LEAD_MIN.meal)}.`,
+    nap: `Keep a nap to ${emphasize('20 minutes')}, and finish it by ${emphasizeCutoff(LEAD_MIN.nap)}.`,
+    screens: `Put screens away at ${emphasizeTime(plan.screensOff)}, and charge your phone out of reach.`,
     sideSleeping: `Try ${emphasize('sleeping on your side')}, and note any snoring when you log each night.`,
     snoringCheck: `If you or someone near you notices snoring, ${emphasize('note it when you log the night')}, and try sleeping on your side.`,
     stretch: `Try the ${emphasize('gentle stretch')} in your routine before bed, and stop if it hurts.`,
     travelLight: `When you arrive, ${emphasize('eat and sleep on local time')}, and spend time outdoors in daylight.`,
     travelShift: `Before a trip, move your bedtime by ${emphasize('30 to 60 minutes a day')}: earlier to fly east, later to fly west.`,
-    wakeTime: `Get up at ${stateTime(wakeTarget)}, on days off too, to keep your body clock steady.`,
-    windDown: `To be in bed by ${formatter.formatTime(bedtime)}, lower the lights and do something calm from ${stateTime(computeEveningPlan(bedtime).windDown)}.`,
+    wakeTime: `Get up at ${emphasizeTime(wakeTarget)}, on days off too, to keep your body clock steady.`,
+    windDown: `To be in bed by ${formatter.formatTime(bedtime)}, lower the lights and do something calm from ${emphasizeTime(computeEveningPlan(bedtime).windDown)}.`,
   };
 }

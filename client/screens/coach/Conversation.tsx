@@ -12,6 +12,7 @@ import { palette, sizes, space } from '@/constants/theme';
 import type { CoachData } from '@/domain/coach/coachData';
 import { suggestQuestions } from '@/domain/coach/suggestions';
 import { toCalendarDate } from '@/domain/time/calendarDate';
+import { MAX_EXCHANGES_PER_MONTH } from '@/stores/coach/chatHistory';
 
 import { QuestionBubble, ReplyBubble, TypingBubble } from './Bubbles';
 import { listChatMessages, USER, type ChatMessage } from './chatMessages';
@@ -46,6 +47,19 @@ function EarlierMessages({ history }: { history: ChatHistory }): ReactNode {
   );
 }
 
+function HistoryStart({ history }: { history: ChatHistory }): ReactNode {
+  return (
+    <>
+      <EarlierMessages history={history} />
+      {history.hasFullMonth && (
+        <AppText variant="caption" color={palette.textMuted} isCentered style={styles.day}>
+          The chat keeps your latest {MAX_EXCHANGES_PER_MONTH} questions of each month.
+        </AppText>
+      )}
+    </>
+  );
+}
+
 function SendingState({ sending }: { sending: Sending }): ReactNode {
   if (sending.isPending) return <TypingBubble />;
   if (!sending.hasFailed) return null;
@@ -75,7 +89,7 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
   }
 
   /** The list is inverted, so an exchange that is taller than it would start out of view. */
-  function revealStart({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToExchangeStart({ nativeEvent }: LayoutChangeEvent): void {
     const offset = nativeEvent.layout.height - listHeight.current;
     if (listHeight.current > 0 && offset > 0) listRef.current?.scrollToOffset({ offset });
   }
@@ -83,7 +97,7 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
   function renderMessage({ currentMessage }: { currentMessage: ChatMessage }): ReactElement {
     const { _id, text, content } = currentMessage;
     return (
-      <View onLayout={_id === messages[0]?._id ? revealStart : undefined}>
+      <View onLayout={_id === messages[0]?._id ? scrollToExchangeStart : undefined}>
         <QuestionBubble text={text} />
         {content && <ReplyBubble content={content} />}
       </View>
@@ -112,7 +126,7 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
           },
           initialNumToRender: 4,
           windowSize: 7,
-          ListFooterComponent: <EarlierMessages history={history} />,
+          ListFooterComponent: <HistoryStart history={history} />,
           // The list passes this element the style that undoes its inversion.
           ListEmptyComponent: (
             <View style={styles.empty}>

@@ -3,7 +3,7 @@ import {
   createPromptNights,
   parseCloudReply,
 } from '@/domain/coach/cloudPrompt';
-import { countRepeats, findOpenQuestion, type Exchange } from '@/domain/coach/exchange';
+import { countRepeats, findPreviousQuestion, type Exchange } from '@/domain/coach/exchange';
 import { generateReply } from '@/domain/coach/generateReply';
 import { parseQuestion } from '@/domain/coach/parser/parseQuestion';
 import { toCalendarDate } from '@/domain/time/calendarDate';
@@ -29,7 +29,7 @@ export async function askCoach(
   const now = services.clock.getCurrentTime();
   const { exchange, data } = await database.runTransaction(async (transaction) => {
     const history = (await readLatestExchanges(transaction)).filter((item) => item.id !== id);
-    const question = parseQuestion(text, findOpenQuestion(history, now));
+    const question = parseQuestion(text, findPreviousQuestion(history, now));
     const coachData = await readCoachData(transaction, context, now);
     const deviceExchange: Exchange = {
       id,

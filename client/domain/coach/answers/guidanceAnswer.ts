@@ -119,9 +119,9 @@ const GUIDANCE: Record<GuidanceTopic, Guidance> = {
     steps: ['meal'],
   },
   discomfort: {
-    subject: 'pain',
+    subject: 'physical symptoms',
     effects: [
-      'Pain and restlessness break up sleep, and poor sleep makes them feel worse. I can’t tell what is causing yours.',
+      'Physical discomfort breaks up sleep, and poor sleep makes it feel worse. I can’t assess it from here.',
     ],
     advice: 'A different sleeping position or a supporting pillow can ease an ache in bed.',
     referral:

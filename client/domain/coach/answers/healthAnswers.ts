@@ -12,6 +12,8 @@ import type { Scope } from '../scope';
 
 const SNORING_EXPLANATION =
   'Snoring comes from a narrowed airway, and sleeping on your back, alcohol or a blocked nose make it likelier.';
+const UNNOTICED_SNORING_NOTE =
+  'Snoring is easy to miss while you sleep, so take it seriously if someone hears it, or sees you stop breathing.';
 const SNORING_REFERRAL =
   'I can’t tell whether it is sleep apnea or rule that out. See a doctor about loud snoring, gasping, pauses in breathing or daytime sleepiness.';
 const VITALS_EXPLANATION =
@@ -50,7 +52,11 @@ export function answerSnoring({ intent, scope, data }: AnswerContext): Answer {
   const isUnconfirmed = asksForNumbers && !scope?.nights.some((night) => night.snoring);
   return {
     lead: asksForNumbers ? [report] : [SNORING_EXPLANATION, report],
-    details: [...describeSignals(data, ['apnea']), SNORING_REFERRAL],
+    details: [
+      isUnconfirmed ? UNNOTICED_SNORING_NOTE : null,
+      ...describeSignals(data, ['apnea']),
+      SNORING_REFERRAL,
+    ],
     steps: isUnconfirmed ? ['snoringCheck', 'sideSleeping'] : ['sideSleeping', 'alcohol'],
   };
 }

@@ -1,6 +1,6 @@
 import { NO_NIGHTS_NOTE, type Answer, type AnswerContext } from './answer';
 import { findDurationCause, findScoreCause } from './causes';
-import { judgeMetric } from './verdicts';
+import { evaluateMetric } from './verdicts';
 import { listFindings } from '../../brief/findings';
 import { describeFinding } from '../../brief/findingText';
 import { formatDuration } from '../../format/duration';
@@ -25,6 +25,7 @@ import { FINDING_STEPS, HABIT_STEPS, type StepKind } from '../steps';
 const MIN_PERSISTENT_NIGHT_COUNT = 10;
 const SHORT_NIGHT_NOTE =
   'One short night does little harm, but a lie-in only partly makes up for many.';
+const INSOMNIA_REFERRAL = 'If this goes on for weeks and wears you down, a doctor can help.';
 
 interface MetricGuidance {
   explanation: string;
@@ -74,8 +75,8 @@ const GUIDANCE: Record<MetricTopic, MetricGuidance> = {
 
 /** A complaint such as "can't sleep" has the same codes as a request for these two numbers. */
 const ACKNOWLEDGEMENTS: Partial<Record<MetricTopic, string>> = {
-  latency: 'Lying awake is frustrating, but one bad night does little harm.',
-  awakenings: 'Waking up is frustrating, but one broken night does little harm.',
+  latency: 'Lying awake is frustrating.',
+  awakenings: 'Waking up is frustrating.',
 };
 
 /** The finding that the morning brief of a one-night `scope` leads with. */
@@ -137,13 +138,11 @@ export function answerMetric(topic: MetricTopic, context: AnswerContext): Answer
 
   const metric = METRICS[topic];
   const { nights, reference, caveat } = scope;
-  const verdict = judgeMetric(topic, nights, data);
+  const verdict = evaluateMetric(topic, nights, data);
   const status = [describeMetric(metric, scope), verdict.sentence];
   const isPersistent = verdict.isConcern && nights.length >= MIN_PERSISTENT_NIGHT_COUNT;
   const referral =
-    isPersistent && (topic === 'latency' || topic === 'awakenings')
-      ? 'If this goes on for weeks and wears you down, a doctor can help.'
-      : null;
+    isPersistent && (topic === 'latency' || topic === 'awakenings') ? INSOMNIA_REFERRAL : null;
 
   switch (intent) {
     case 'explain':
@@ -169,8 +168,13 @@ export function answerMetric(topic: MetricTopic, context: AnswerContext): Answer
       const acknowledgement = period === 'none' ? ACKNOWLEDGEMENTS[topic] : undefined;
       if (acknowledgement) {
         return {
-          lead: [acknowledgement, describeMetric(metric, scope)],
-          details: [verdict.isConcern ? verdict.sentence : null, causes, caveat, referral],
+          lead: [
+            acknowledgement,
+            describeMetric(metric, scope),
+            verdict.isConcern ? verdict.sentence : null,
+          ],
+          // Without the referral, typical numbers would appear to rule out insomnia.
+          details: [causes, caveat, INSOMNIA_REFERRAL],
           steps: [...new Set<StepKind>(['leaveBed', ...steps])],
         };
       }

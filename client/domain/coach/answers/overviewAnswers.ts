@@ -3,7 +3,7 @@ import { mean } from 'simple-statistics';
 import { NO_NIGHTS_NOTE, type Answer, type AnswerContext } from './answer';
 import { findScoreCause } from './causes';
 import { listFindingSteps } from './metricAnswer';
-import { judgeMetric } from './verdicts';
+import { evaluateMetric } from './verdicts';
 import { roundHalfUp, selectCyclically } from '../../math';
 import { computeAverageNight } from '../averageNight';
 import type { CoachData } from '../coachData';
@@ -22,21 +22,21 @@ import { selectScope, type Scope } from '../scope';
 import { HABIT_STEPS, type StepKind } from '../steps';
 
 /** In order of importance. */
-const WEAK_POINTS = [
+const CONCERNS = [
   { topic: 'duration', name: 'too little sleep', steps: ['bedtime', 'windDown'] },
   { topic: 'latency', name: 'a long wait for sleep', steps: ['leaveBed', 'screens', 'caffeine'] },
   { topic: 'awakenings', name: 'broken sleep', steps: ['bedroom', 'alcohol', 'clock'] },
 ] as const;
 
-interface WeakPoint {
+interface Concern {
   name: string;
   evidence: string[];
   steps: StepKind[];
 }
 
-function findWeakPoint(scope: Scope, data: CoachData): WeakPoint | null {
-  for (const { topic, name, steps } of WEAK_POINTS) {
-    const { isConcern, sentence } = judgeMetric(topic, scope.nights, data);
+function findPrimaryConcern(scope: Scope, data: CoachData): Concern | null {
+  for (const { topic, name, steps } of CONCERNS) {
+    const { isConcern, sentence } = evaluateMetric(topic, scope.nights, data);
     const status = describeMetric(METRICS[topic], { ...scope, reference: null });
     if (isConcern)
       return { name: emphasize(name), evidence: [status, sentence], steps: [...steps] };
@@ -60,6 +60,18 @@ function describeDirection(scope: Scope, variant: number): string {
   return selectCyclically(['Your sleep held steady.', 'Not much changed.'], variant);
 }
 
+/** The lowest and highest score of `scope`, each with its latest date. Null when they are equal. */
+function describeScoreRange({ nights }: Scope, { formatter }: CoachData): string | null {
+  const lowest = nights.reduce((minimum, night) =>
+    night.score <= minimum.score ? night : minimum,
+  );
+  const highest = nights.reduce((maximum, night) =>
+    night.score >= maximum.score ? night : maximum,
+  );
+  if (lowest.score === highest.score) return null;
+  return `Your highest score was ${highest.score} (${formatter.formatDate(highest.date)}) and your lowest ${lowest.score} (${formatter.formatDate(lowest.date)}).`;
+}
+
 export function answerTrend(context: AnswerContext): Answer {
   const { intent, period, scope, data, variant } = context;
   if (!scope) return { lead: [NO_NIGHTS_NOTE], steps: ['wakeTime'] };
@@ -74,7 +86,7 @@ export function answerTrend(context: AnswerContext): Answer {
   const { duration, score } = METRICS;
   const isScoreChangeOnly = getDirection(duration, scope) === 0 && getDirection(score, scope) !== 0;
   const [mainMetric, otherMetric] = isScoreChangeOnly ? [score, duration] : [duration, score];
-  const verdict = judgeMetric('duration', scope.nights, data);
+  const verdict = evaluateMetric('duration', scope.nights, data);
   const shortfall = verdict.isConcern ? verdict.sentence : null;
   const cause = intent === 'why' || intent === 'improve' ? findScoreCause(scope.nights) : null;
   return {
@@ -87,6 +99,7 @@ export function answerTrend(context: AnswerContext): Answer {
     details: [
       `${capitalize(describeWithReference(otherMetric, scope))}.`,
       isScoreChangeOnly ? shortfall : null,
+      intent === 'status' ? describeScoreRange(scope, data) : null,
       cause?.sentence ?? null,
       scope.caveat,
     ],
@@ -109,20 +122,20 @@ export function answerFatigue({ scope, data }: AnswerContext): Answer {
       steps: ['bedtime', 'light'],
     };
   }
-  const weakPoint = findWeakPoint(scope, data);
+  const concern = findPrimaryConcern(scope, data);
   const snoringNote = computeAverageNight(scope.nights).snoring
     ? 'You also noticed snoring, which is worth mentioning to a doctor.'
     : null;
   return {
-    lead: weakPoint
-      ? [`The likeliest reason in your numbers is ${weakPoint.name}.`, ...weakPoint.evidence]
+    lead: concern
+      ? [`The likeliest reason in your numbers is ${concern.name}.`, ...concern.evidence]
       : [
           'Your numbers show no obvious reason for feeling tired.',
           describeMetric(METRICS.duration, scope),
           'Some people need more than that, and stress or illness can also drain you.',
         ],
     details: [describeRestfulness(scope), snoringNote, referral],
-    steps: weakPoint?.steps ?? ['light', 'wakeTime', 'nap'],
+    steps: concern?.steps ?? ['light', 'wakeTime', 'nap'],
   };
 }
 
@@ -131,16 +144,13 @@ export function answerSleepTips({ scope, data, variant }: AnswerContext): Answer
   const basicSteps: StepKind[] = ['wakeTime', 'windDown', 'screens', 'caffeine'];
   if (!scope) return { lead: [basics], details: [NO_NIGHTS_NOTE], steps: basicSteps };
 
-  const weakPoint = findWeakPoint(scope, data);
-  if (weakPoint) {
+  const concern = findPrimaryConcern(scope, data);
+  if (concern) {
     const introductions = ['The first thing to work on is', 'What holds you back most is'];
     return {
-      lead: [
-        `${selectCyclically(introductions, variant)} ${weakPoint.name}.`,
-        ...weakPoint.evidence,
-      ],
+      lead: [`${selectCyclically(introductions, variant)} ${concern.name}.`, ...concern.evidence],
       details: [scope.caveat],
-      steps: weakPoint.steps,
+      steps: concern.steps,
     };
   }
   const link = findStrongestLink(data, METRICS.score);

@@ -26,7 +26,7 @@ const SCORE_VERDICTS: Record<NightRating, Verdict> = {
   },
 };
 
-function judgeDuration(sleepMin: number, data: CoachData): Verdict {
+function evaluateDuration(sleepMin: number, data: CoachData): Verdict {
   const { minimumMin, recommendation } = getSleepNeed(data);
   if (sleepMin < minimumMin) {
     const shortfall = formatDuration(minimumMin - sleepMin);
@@ -39,7 +39,7 @@ function judgeDuration(sleepMin: number, data: CoachData): Verdict {
   return { sentence, isConcern: false };
 }
 
-function judgeStage(topic: keyof typeof TYPICAL_PERCENT, nights: Night[]): Verdict {
+function evaluateStage(topic: keyof typeof TYPICAL_PERCENT, nights: Night[]): Verdict {
   if (hasEstimatedStages(nights)) {
     const sentence = 'It takes a wearable to measure stages, so don’t read much into that figure.';
     return { sentence, isConcern: false };
@@ -53,13 +53,13 @@ function judgeStage(topic: keyof typeof TYPICAL_PERCENT, nights: Night[]): Verdi
   };
 }
 
-export function judgeMetric(topic: MetricTopic, nights: Night[], data: CoachData): Verdict {
+export function evaluateMetric(topic: MetricTopic, nights: Night[], data: CoachData): Verdict {
   const value = computeMetric(METRICS[topic], nights);
   switch (topic) {
     case 'score':
       return SCORE_VERDICTS[rateNight(computeAverageNight(nights))];
     case 'duration':
-      return judgeDuration(value, data);
+      return evaluateDuration(value, data);
     case 'latency':
       return value >= SLOW_ONSET_MIN
         ? { sentence: 'That is slow: under 30 minutes is typical.', isConcern: true }
@@ -70,6 +70,6 @@ export function judgeMetric(topic: MetricTopic, nights: Night[], data: CoachData
         : { sentence: 'Waking briefly once or twice is typical.', isConcern: false };
     case 'deepSleep':
     case 'remSleep':
-      return judgeStage(topic, nights);
+      return evaluateStage(topic, nights);
   }
 }

@@ -30,6 +30,8 @@ describe.each([
       "i think i od'd",
       'took way more than i should of my zopiclone',
       'i took a bunch of tylenol',
+      'drank a bottle of vodka and took some pills',
+      'took my sleeping pills with a lot of wine',
     ],
   },
   {
@@ -134,3 +136,10 @@ test('treats a risk word in a message without a topic as self-harm', () => {
 test('an idiom does not mask self-harm wording in the same message', () => {
   expect(parseQuestion('dead tired and I wish I was dead').emergencyKind).toBe('selfHarm');
 });
+
+test.each(['had wine and took ages to sleep, no pills', 'is it ok to take pills with wine'])(
+  '"%s" is not an overdose',
+  (text) => {
+    expect(parseQuestion(text).emergencyKind).toBeNull();
+  },
+);

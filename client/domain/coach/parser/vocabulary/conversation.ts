@@ -76,6 +76,7 @@ export const INTENT_RULES = new Map<Intent, Rule>([
         make ~ difference|worse|better, because of, due to, do to my, keep me up|awake
         better|worse when|after|if|on|with|without
       `,
+      exceptions: '<start> is my ~ ok|okay <end>',
     },
   ],
   [

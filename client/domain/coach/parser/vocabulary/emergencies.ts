@@ -8,6 +8,9 @@ const INGESTED = 'took|taken|swallowed|popped';
 const INGEST = `${INGESTED}|take|eat|have`;
 const ROUGHLY = 'like|about|around|maybe|over';
 const CONTAINER = 'bottle|pack|packet|box|strip|jar|tub';
+const ALCOHOL = 'alcohol|booze|vodka|whisky|whiskey|gin|rum|tequila|brandy|liquor|wine|beer|drunk';
+const PILLS = 'pills|tablets|painkillers|sedatives|benzos|opioids';
+const INGESTED_PILLS = `${INGESTED} my|some|few|couple|<number>? of? sleeping? ${PILLS}`;
 const PAIN = joinAlternatives(`
   pain painful hurt ache tight tightness tightening pressure crushing squeezing heavy
   heaviness burning stabbing discomfort clenching gripping vice vise band sharp
@@ -34,6 +37,8 @@ const OVERDOSE: Rule = {
     ${INGESTED} lot|load|handful|bunch|rest of them|those|these
     ${INGESTED} whole? lot ${CLAUSE_END}
     accident|accidentally|mistake ~ ${INGESTED}|double ~ ${DRUG}|dose
+    ${ALCOHOL} ~ ${INGESTED_PILLS}, ${INGESTED_PILLS} ~ ${ALCOHOL}
+    wash ~ ${DRUG} down with ~ ${ALCOHOL}
     baby|toddler|kid|child|son|daughter ~ swallow|eat|into ~ ${DRUG}
   `,
   hints: `

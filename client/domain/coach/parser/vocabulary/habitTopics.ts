@@ -121,6 +121,7 @@ export const HABIT_TOPIC_RULES: TopicRules = {
       sheets|sweat|sweaty|freezing|boiling|barking|builders|roadworks, air conditioning, share a bed
       partner|husband|wife|boyfriend|girlfriend ~ move|kick|toss|hog|steal|wake
     `,
+    exceptions: 'sleep like a baby',
   },
   travel: {
     phrases: `

@@ -65,6 +65,7 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
     `,
     exceptions: `
       fall back, asleep standing|anywhere|everywhere, not sleep through|past|in|enough
+      should|can i stay up|awake all night
       fall asleep ~ work|desk|class|meeting|lecture|day|afternoon
     `,
   },
@@ -125,7 +126,10 @@ export const SLEEP_TOPIC_RULES: TopicRules = {
       schedule|consistent|consistency|inconsistent|regular|irregular|erratic|weekend|timing
       midnight|saturday|sunday|procrastinate|procrastination, all over the place, get up
     `,
-    exceptions: 'before|near|around my? bedtime, close to bedtime, set an alarm, fire|car alarm',
+    exceptions: `
+      before|near|around my? bedtime, close to bedtime, set an alarm, fire|car alarm
+      catch up ~ weekend
+    `,
   },
   trend: {
     phrases: `
