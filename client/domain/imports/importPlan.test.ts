@@ -76,6 +76,18 @@ test('a record without vitals does not erase the stored ones', () => {
   expect(plan.presentNights).toEqual(storedNights);
 });
 
+test('a record without stages does not erase the stages of the same source', () => {
+  const storedNights = [buildStoredNight(STAGED_SESSION)];
+  const plan = planSession({ ...STAGED_SESSION, totals: { sleepMin: 410 } }, { storedNights });
+  expect(plan.presentNights).toEqual(storedNights);
+});
+
+test('a record without a hypnogram only adds vitals to a night that has one', () => {
+  const storedNight = { ...buildStoredNight(STAGED_SESSION), hypnogram: 'W20L230D80R90' };
+  const plan = planSession({ ...STAGED_SESSION, spo2Avg: 95 }, { storedNights: [storedNight] });
+  expect(plan.updatedNights).toEqual([{ ...storedNight, spo2Avg: 95 }]);
+});
+
 test('a source with stages replaces one without', () => {
   const plan = planSession(STAGED_SESSION, { storedNights: [buildStoredNight(SESSION)] });
   expect(plan.updatedNights).toMatchObject([{ id: 'stored', sourceName: 'Ring', hrAvg: null }]);

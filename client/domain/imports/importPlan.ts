@@ -29,7 +29,7 @@ export interface ImportPlan {
 }
 
 interface ImportPlanOptions {
-  /** Must include every stored night that has a date in the batch. */
+  /** Must include every stored night that is dated within a day of a night in the batch. */
   storedNights: readonly Night[];
   /** For a sync: the dates whose night the user deleted. */
   deletedDates?: ReadonlySet<CalendarDate>;
@@ -45,6 +45,9 @@ export function* planImport(
   { storedNights, deletedDates, now, createId }: ImportPlanOptions,
 ): Steps<ImportPlan> {
   const storedNightsByDate = new Map(storedNights.map((night) => [night.date, night]));
+  const storedNightsByWakeMs = new Map(
+    storedNights.map((night) => [Date.parse(night.wakeAt), night]),
+  );
   const today = toCalendarDate(now);
   const createdAt = toTimestamp(now);
   const plan: ImportPlan = {
@@ -57,6 +60,12 @@ export function* planImport(
 
   yield* visitInSteps(batch.nights, (night) => {
     const storedNight = storedNightsByDate.get(night.date);
+    // A source without UTC offsets gives the same sleep another date once the phone changes zone.
+    const sameSleepNight = storedNightsByWakeMs.get(Date.parse(night.wakeAt));
+    if (sameSleepNight && sameSleepNight.date !== night.date) {
+      plan.presentNights.push(sameSleepNight);
+      return;
+    }
     // After a flight west, a night that has ended can be dated tomorrow.
     const isFuture = night.date > today && Date.parse(night.wakeAt) > now.getTime();
     if (isFuture) plan.skippedRecords.push(skipNight(night, 'futureDate'));
@@ -90,22 +99,33 @@ function isUserEntered(night: NightData): boolean {
   return night.source === 'manual' || night.edited === true;
 }
 
+/** 0 without measured stages, 1 with their totals, and 2 with a hypnogram as well. */
+function getDetailLevel({ stagesEstimated, hypnogram }: NightData): number {
+  if (stagesEstimated) return 0;
+  return hypnogram ? 2 : 1;
+}
+
 /**
  * A revision keeps the vitals that it lacks. It also keeps the stored UTC offsets of unchanged
  * instants, since a source without offsets takes them from wherever the phone is now.
+ * One with less detail, such as a vendor's file after a sync, only adds the missing vitals.
  */
 function keepStoredDetails(night: NightData, storedNight: Night): NightData {
+  if (getDetailLevel(night) < getDetailLevel(storedNight))
+    return addMissingVitals(storedNight, night);
   const hasSamePeriod =
     Date.parse(night.bedAt) === Date.parse(storedNight.bedAt) &&
     Date.parse(night.wakeAt) === Date.parse(storedNight.wakeAt);
   const { bedAt, wakeAt } = hasSamePeriod ? storedNight : night;
+  return addMissingVitals({ ...night, bedAt, wakeAt }, storedNight);
+}
+
+function addMissingVitals(night: NightData, fallbackNight: NightData): NightData {
   return {
     ...night,
-    bedAt,
-    wakeAt,
-    hrAvg: night.hrAvg ?? storedNight.hrAvg,
-    spo2Avg: night.spo2Avg ?? storedNight.spo2Avg,
-    spo2Min: night.spo2Min ?? storedNight.spo2Min,
+    hrAvg: night.hrAvg ?? fallbackNight.hrAvg,
+    spo2Avg: night.spo2Avg ?? fallbackNight.spo2Avg,
+    spo2Min: night.spo2Min ?? fallbackNight.spo2Min,
   };
 }
 

@@ -95,6 +95,23 @@ test('a night that the watch uploads a week late is stored', async () => {
   expect(await readStoredNights(app)).toHaveLength(2);
 });
 
+test.each([
+  ['within a month', '2027-01-08', '2027-01-09', '2027-01-10'],
+  ['across the end of a month', '2026-12-30', '2026-12-31', '2027-01-01'],
+])('a flight west moves no night that lacks a time zone, %s', async (_name, ...dates) => {
+  const app = await startWithSamples([
+    buildSleepSample(ASLEEP, `${dates[0]}T23:00`, `${dates[1]}T05:00`),
+    buildSleepSample(ASLEEP, `${dates[1]}T23:00`, `${dates[2]}T07:00`),
+  ]);
+  await app.sync();
+  const expectedNights = await readStoredNights(app);
+  setTimeZone('America/Los_Angeles');
+
+  await app.sync();
+
+  expect(await readStoredNights(app)).toEqual(expectedNights);
+});
+
 test('only a recent night earns Stardust', async () => {
   const app = await startWithSamples([
     buildSleepSample(ASLEEP, '2026-12-01T23:00', '2026-12-02T07:00'),

@@ -6,7 +6,7 @@ import { getFirstSyncDate } from '@/domain/imports/syncWindow';
 import type { CalendarDate } from '@/domain/time/calendarDate';
 
 import { readMonths } from './readMonths';
-import { groupByMonth, storeNights } from './storeNights';
+import { listComparedMonths, storeNights } from './storeNights';
 import type { AppContext } from '../appContext';
 import { readHealthNights } from '../health/healthNights';
 
@@ -55,7 +55,7 @@ async function createPreview(
   { database, services: { clock, createId } }: AppContext,
   batch: NightBatch,
 ): Promise<ImportPreview> {
-  const storedNights = await readMonths(database, groupByMonth(batch.nights).keys());
+  const storedNights = await readMonths(database, listComparedMonths(batch.nights));
   const planning = planImport(batch, { storedNights, now: clock.getCurrentTime(), createId });
   return { nights: batch.nights, plan: await runSteps(planning) };
 }

@@ -6,6 +6,7 @@ import type { Night } from '@/domain/nights/night';
 import {
   getMonthKey,
   getTrailingRange,
+  shiftDate,
   toCalendarDate,
   type CalendarDate,
   type MonthKey,
@@ -43,7 +44,12 @@ export async function storeNights(
 
   for (const [index, [month, monthNights]] of months.entries()) {
     await database.runTransaction(async (transaction) => {
-      const storedNights = await transaction.read(nightCollection.getMonthDocument(month));
+      const storedNights: Night[] = [];
+      for (const comparedMonth of listComparedMonths(monthNights)) {
+        storedNights.push(
+          ...(await transaction.read(nightCollection.getMonthDocument(comparedMonth))),
+        );
+      }
       const deletedDates = new Set(
         skipsDeletedDates ? await transaction.read(deletedDatesDocument) : [],
       );
@@ -68,7 +74,19 @@ export async function storeNights(
   }
 }
 
-export function groupByMonth(nights: NightData[]): Map<MonthKey, NightData[]> {
+/** The months that `planImport` needs for `nights`, which are oldest first. */
+export function listComparedMonths(nights: NightData[]): Set<MonthKey> {
+  const months = new Set<MonthKey>();
+  for (const [month, monthNights] of groupByMonth(nights)) {
+    const [firstNight, lastNight] = [monthNights[0], monthNights.at(-1)];
+    if (firstNight) months.add(getMonthKey(shiftDate(firstNight.date, -1)));
+    months.add(month);
+    if (lastNight) months.add(getMonthKey(shiftDate(lastNight.date, 1)));
+  }
+  return months;
+}
+
+function groupByMonth(nights: NightData[]): Map<MonthKey, NightData[]> {
   const nightsByMonth = new Map<MonthKey, NightData[]>();
   for (const night of nights) {
     const month = getMonthKey(night.date);
