@@ -21,4 +21,5 @@ export const browserFilePicker: FilePicker = {
     }));
     return firstFile ? read([firstFile, ...otherFiles]) : null;
   },
+  removeTemporaryFiles: () => Promise.resolve(),
 };

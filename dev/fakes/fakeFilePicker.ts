@@ -25,5 +25,6 @@ export function createFakeFilePicker(): FakeFilePicker {
       }));
       return firstFile ? read([firstFile, ...otherFiles]) : null;
     },
+    removeTemporaryFiles: () => Promise.resolve(),
   };
 }

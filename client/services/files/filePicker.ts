@@ -10,4 +10,6 @@ export interface FilePicker {
     options: { isMultiple: boolean },
     read: (files: [ImportFile, ...ImportFile[]]) => Promise<Result>,
   ) => Promise<Result | null>;
+  /** Removes the copies that remain in the cache directory when the app is closed during `read`. */
+  removeTemporaryFiles: () => Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { ImportFile } from '@/domain/imports/files/readImportFiles';
 
@@ -10,18 +10,27 @@ function toImportFile({ name, size, uri }: DocumentPickerAsset): ImportFile {
   return { name, sizeBytes: size ?? file.size, readText: () => file.text() };
 }
 
+/** On both platforms, `copyToCacheDirectory` puts the picker's copies in this directory. */
+async function removeTemporaryFiles(): Promise<void> {
+  const directory = new Directory(Paths.cache, 'DocumentPicker');
+  if (directory.exists) directory.delete();
+}
+
 export const systemFilePicker: FilePicker = {
   async openFiles({ isMultiple }, read) {
-    // Every type is offered, because storage providers disagree on the MIME type of a CSV file.
-    const { assets } = await getDocumentAsync({ multiple: isMultiple, copyToCacheDirectory: true });
-    const [firstFile, ...otherFiles] = (assets ?? []).map(toImportFile);
-    if (!assets || !firstFile) return null;
     try {
-      return await read([firstFile, ...otherFiles]);
+      // Every type is offered, because storage providers disagree on the MIME type of a CSV file.
+      const { assets } = await getDocumentAsync({
+        multiple: isMultiple,
+        copyToCacheDirectory: true,
+      });
+      const [firstFile, ...otherFiles] = (assets ?? []).map(toImportFile);
+      return firstFile ? await read([firstFile, ...otherFiles]) : null;
     } finally {
-      // These are the picker's copies in the cache directory, not the user's files.
-      const copies = assets.map(({ uri }) => new File(uri));
-      copies.filter((copy) => copy.exists).forEach((copy) => copy.delete());
+      // A failed removal must not replace the result of `read`. The next call repeats it.
+      await removeTemporaryFiles().catch(() => undefined);
     }
   },
+
+  removeTemporaryFiles,
 };
