@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { TextButton } from '@/components/controls/TextButton';
+import { IconButton } from '@/components/controls/IconButton';
 import { PageHeading } from '@/components/display/Headings';
 import { Row } from '@/components/layout/Stack';
 import { SleepTimesField } from '@/components/time/SleepTimesField';
-import { space } from '@/constants/theme';
 import type { Night } from '@/domain/nights/night';
 import { resolveSleepPeriod } from '@/domain/nights/sleepPeriod';
 import { toCalendarDate, toLocalInstant } from '@/domain/time/calendarDate';
@@ -34,10 +33,15 @@ export function TimesStep({
 
   return (
     <>
-      <PageHeading
-        title="When did you sleep?"
-        subtitle={originalNight ? 'Change what was off.' : 'Filled in from your usual times.'}
-      />
+      <Row>
+        <View style={styles.heading}>
+          <PageHeading
+            title="When did you sleep?"
+            subtitle={originalNight ? 'Change what was off.' : 'Filled in from your usual times.'}
+          />
+        </View>
+        <IconButton icon="calendar" label="Change date" onPress={() => setIsPickerOpen(true)} />
+      </Row>
       <SleepTimesField
         times={input}
         timeInBedMin={getElapsedMinutes(bedAt, wakeAt)}
@@ -46,9 +50,6 @@ export function TimesStep({
         isInvalid={isInvalid}
         onChange={onChange}
       />
-      <Row style={styles.dateRow}>
-        <TextButton icon="calendar" label="Change date" onPress={() => setIsPickerOpen(true)} />
-      </Row>
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
@@ -66,4 +67,4 @@ export function TimesStep({
   );
 }
 
-const styles = StyleSheet.create({ dateRow: { justifyContent: 'center', marginTop: space.xs } });
+const styles = StyleSheet.create({ heading: { flex: 1 } });
