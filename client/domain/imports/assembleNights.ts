@@ -8,7 +8,7 @@ import {
 } from './nightBatch';
 import { compareDates, getRejectionReason, haveOverlap, isBetterNight } from './nightRanking';
 import { toRecordedTimestamp } from './recordedInstant';
-import { groupSessions, ROUNDING_SLACK_MIN } from './sessionGroups';
+import { groupSessions, ROUNDING_TOLERANCE_MIN } from './sessionGroups';
 import { getDurationMinutes, type SleepSession } from './sleepSession';
 import { scaleProgress, visitInSteps, type Steps } from './steps';
 import { findTimeInBedError } from '../nights/sleepPeriod';
@@ -62,7 +62,7 @@ function findSessionError(session: SleepSession): SkipReason | null {
   if (findTimeInBedError(durationMin) === 'timeInBedTooLong') return 'timeInBedTooLong';
   if (!session.totals) return null;
   if (session.totals.sleepMin < 1) return findTimeInBedError(durationMin) ?? 'noSleepTime';
-  return session.totals.sleepMin > durationMin + ROUNDING_SLACK_MIN
+  return session.totals.sleepMin > durationMin + ROUNDING_TOLERANCE_MIN
     ? 'inconsistentDurations'
     : null;
 }
@@ -80,14 +80,14 @@ function* keepBestNights(
   const nights: NightData[] = [];
   const skippedRecords: SkippedRecord[] = [];
   yield* visitInSteps(candidates, (candidate) => {
-    const incumbent = nights[nights.length - 1];
-    if (!incumbent || !haveConflict(incumbent, candidate)) {
+    const currentBest = nights[nights.length - 1];
+    if (!currentBest || !haveConflict(currentBest, candidate)) {
       nights.push(candidate);
       return;
     }
-    const [kept, rejected] = isBetterNight(candidate, incumbent)
-      ? [candidate, incumbent]
-      : [incumbent, candidate];
+    const [kept, rejected] = isBetterNight(candidate, currentBest)
+      ? [candidate, currentBest]
+      : [currentBest, candidate];
     nights[nights.length - 1] = kept;
     skippedRecords.push(skipNight(rejected, getRejectionReason(rejected, kept)));
   });

@@ -15,16 +15,16 @@ export function haveOverlap(first: NightData, second: NightData): boolean {
 
 /**
  * Of two records of the same sleep, the one with measured stages is better. Otherwise the one
- * with more sleep is. A tie favours `incumbent`.
+ * with more sleep is. A tie favours `currentBest`.
  */
-export function isBetterNight(candidate: NightData, incumbent: NightData): boolean {
+export function isBetterNight(candidate: NightData, currentBest: NightData): boolean {
   if (
-    candidate.stagesEstimated !== incumbent.stagesEstimated &&
-    haveOverlap(candidate, incumbent)
+    candidate.stagesEstimated !== currentBest.stagesEstimated &&
+    haveOverlap(candidate, currentBest)
   ) {
-    return incumbent.stagesEstimated;
+    return currentBest.stagesEstimated;
   }
-  return getSleepMinutes(candidate) > getSleepMinutes(incumbent);
+  return getSleepMinutes(candidate) > getSleepMinutes(currentBest);
 }
 
 /** Why `rejected` is skipped in favour of `kept`. */

@@ -18,7 +18,7 @@ interface GroupedSessions {
 
 const MAX_GAP_MS = 2 * millisecondsInHour;
 /** Vendors round their times and totals, so figures this close count as equal. */
-export const ROUNDING_SLACK_MIN = 5;
+export const ROUNDING_TOLERANCE_MIN = 5;
 
 /** Joins the sessions of each source that are at most two hours apart. */
 export function* groupSessions(sessions: SleepSession[]): Steps<GroupedSessions> {
@@ -52,7 +52,7 @@ function addSession(group: SessionGroup, session: SleepSession): SleepSession | 
   const last = group.sessions[lastIndex];
   const overlapMin = (group.end.epochMs - session.start.epochMs) / millisecondsInMinute;
 
-  if (last?.totals && session.totals && overlapMin > ROUNDING_SLACK_MIN) {
+  if (last?.totals && session.totals && overlapMin > ROUNDING_TOLERANCE_MIN) {
     const [kept, duplicate] =
       session.totals.sleepMin > last.totals.sleepMin ? [session, last] : [last, session];
     group.sessions[lastIndex] = fillMissingVitals(kept, duplicate);

@@ -7,7 +7,7 @@ export const BACKFILL_DAY_COUNT = 90;
 /** Watches revise recent nights. */
 const REVISED_DAY_COUNT = 3;
 /** Covers the longest night in the farthest time zone, so that no night is read in part. */
-const LEAD_IN_DAY_COUNT = 2;
+const LOOKBACK_DAY_COUNT = 2;
 /** Keeps each query's result small enough to convert within a frame or two. */
 const QUERY_DAY_COUNT = 10;
 
@@ -27,7 +27,7 @@ export function getFirstSyncDate(latestNightDate: CalendarDate | null, now: Date
 /** Consecutive windows that hold the whole of every night dated `firstDate` or later. */
 export function listQueryWindows(firstDate: CalendarDate, now: Date): TimeWindow[] {
   const windows: TimeWindow[] = [];
-  let startMs = toLocalInstant(shiftDate(firstDate, -LEAD_IN_DAY_COUNT), '00:00').getTime();
+  let startMs = toLocalInstant(shiftDate(firstDate, -LOOKBACK_DAY_COUNT), '00:00').getTime();
   while (startMs < now.getTime()) {
     const endMs = Math.min(startMs + QUERY_DAY_COUNT * millisecondsInDay, now.getTime());
     windows.push({ startMs, endMs });

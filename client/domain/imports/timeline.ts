@@ -25,9 +25,13 @@ export function buildTimeline(
 
   function advanceCursor(targetMs: number): void {
     while (cursorMs < targetMs) {
-      const winner = findHighestPriority(openIntervals);
-      const runEndMs = winner && winner.endMs < targetMs ? winner.endMs : targetMs;
-      appendRun(timeline, { stage: winner?.stage ?? 'awake', startMs: cursorMs, endMs: runEndMs });
+      const topInterval = findHighestPriority(openIntervals);
+      const runEndMs = topInterval && topInterval.endMs < targetMs ? topInterval.endMs : targetMs;
+      appendRun(timeline, {
+        stage: topInterval?.stage ?? 'awake',
+        startMs: cursorMs,
+        endMs: runEndMs,
+      });
       cursorMs = runEndMs;
       openIntervals = openIntervals.filter((interval) => interval.endMs > runEndMs);
     }
@@ -43,8 +47,8 @@ export function buildTimeline(
 
 function findHighestPriority(intervals: StageInterval[]): StageInterval | undefined {
   if (intervals.length === 0) return undefined;
-  return intervals.reduce((winner, interval) =>
-    STAGE_PRIORITY[interval.stage] > STAGE_PRIORITY[winner.stage] ? interval : winner,
+  return intervals.reduce((topInterval, interval) =>
+    STAGE_PRIORITY[interval.stage] > STAGE_PRIORITY[topInterval.stage] ? interval : topInterval,
   );
 }
 

@@ -33,13 +33,13 @@ export function applyVitalReadings(night: NightData, readings: VitalReadings): N
   const oxygenLevels = selectValues(night, readings.oxygenLevels, 'spo2Avg');
   return {
     ...night,
-    hrAvg: summarize(heartRates, mean),
-    spo2Avg: summarize(oxygenLevels, mean),
-    spo2Min: summarize(oxygenLevels, min),
+    hrAvg: summarizeValues(heartRates, mean),
+    spo2Avg: summarizeValues(oxygenLevels, mean),
+    spo2Min: summarizeValues(oxygenLevels, min),
   };
 }
 
-function summarize(values: number[], statistic: (values: number[]) => number): number | null {
+function summarizeValues(values: number[], statistic: (values: number[]) => number): number | null {
   return values.length > 0 ? roundHalfUp(statistic(values)) : null;
 }
 

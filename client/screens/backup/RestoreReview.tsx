@@ -38,7 +38,7 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactNo
   const restoration = useAction(restoreBackup);
   usePreventRemove(restoration.isPending, () => showNotice({ message: 'Still restoring.' }));
 
-  function restore(): void {
+  function startRestore(): void {
     setIsConfirming(false);
     restoration.run(backup);
   }
@@ -47,7 +47,7 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactNo
     <>
       <SubmitButton
         label="Restore this backup"
-        onPress={hasProfile ? () => setIsConfirming(true) : restore}
+        onPress={hasProfile ? () => setIsConfirming(true) : startRestore}
         action={restoration}
         error={restoration.hasFailed ? FAILURE_MESSAGE : undefined}
       />
@@ -83,7 +83,7 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactNo
           message={`The profile, rewards and ${formatCount(storedNightCount, 'night')} on this phone will be replaced by the backup. This cannot be undone.`}
           confirmLabel="Replace with the backup"
           cancelLabel="Keep what I have"
-          onConfirm={restore}
+          onConfirm={startRestore}
           onCancel={() => setIsConfirming(false)}
         />
       )}

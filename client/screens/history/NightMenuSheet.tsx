@@ -22,7 +22,7 @@ export function NightMenuSheet({
 }: NightMenuSheetProps): ReactNode {
   const { formatDate } = useFormatter();
 
-  function select(action: () => void): void {
+  function selectAction(action: () => void): void {
     onClose();
     action();
   }
@@ -30,12 +30,12 @@ export function NightMenuSheet({
   return (
     <Sheet title={formatDate(night.date)} onClose={onClose}>
       <RowGroup>
-        <ListRow icon="edit-2" title="Edit night" onPress={() => select(onEdit)} />
+        <ListRow icon="edit-2" title="Edit night" onPress={() => selectAction(onEdit)} />
         <ListRow
           icon="trash-2"
           color={palette.error}
           title="Delete night"
-          onPress={() => select(onDelete)}
+          onPress={() => selectAction(onDelete)}
         />
       </RowGroup>
     </Sheet>

@@ -50,7 +50,7 @@ export function NightWizard({ defaultInput, originalNight }: NightWizardProps): 
     },
   });
 
-  function save(canReplace: boolean): void {
+  function submitNight(canReplace: boolean): void {
     setConflictingNight(null);
     if (form.night)
       saving.run({ night: form.night, originalDate: originalNight?.date, canReplace });
@@ -78,7 +78,7 @@ export function NightWizard({ defaultInput, originalNight }: NightWizardProps): 
 
   const footer =
     step === 'summary' ? (
-      <SubmitButton label="Save night" action={saving} onPress={() => save(false)} />
+      <SubmitButton label="Save night" action={saving} onPress={() => submitNight(false)} />
     ) : (
       <>
         <SubmitButton label="Next" error={error} onPress={() => goToStep(stepIndex + 1)} />
@@ -119,7 +119,7 @@ export function NightWizard({ defaultInput, originalNight }: NightWizardProps): 
           message="You already have a night for this date. Saving replaces it."
           confirmLabel="Replace it"
           cancelLabel="Keep the saved night"
-          onConfirm={() => save(true)}
+          onConfirm={() => submitNight(true)}
           onCancel={() => setConflictingNight(null)}
         >
           <RowGroup>

@@ -30,7 +30,7 @@ const AVAILABLE: typeof HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE = 3;
 /** Readable without the history permission. */
 const RECENT_HISTORY_MS = 30 * millisecondsInDay;
 /** A heart rate record is a series, and is matched by its start, which can precede the window. */
-const SERIES_LEAD_IN_MS = 4 * millisecondsInHour;
+const SERIES_LOOKBACK_MS = 4 * millisecondsInHour;
 
 export function createHealthConnectSource(
   loadLibrary: () => Promise<HealthConnectLibrary>,
@@ -60,7 +60,7 @@ export function createHealthConnectSource(
     async readVitals(window) {
       const library = await loadLibrary();
       const granted = await library.getGrantedPermissions();
-      const seriesWindow = { ...window, startMs: window.startMs - SERIES_LEAD_IN_MS };
+      const seriesWindow = { ...window, startMs: window.startMs - SERIES_LOOKBACK_MS };
       const [heartRates, oxygenLevels] = await Promise.all([
         canRead(granted, 'HeartRate')
           ? readPermittedRecords(library, 'HeartRate', seriesWindow)

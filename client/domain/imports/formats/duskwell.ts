@@ -8,7 +8,7 @@ import type { FormatResult } from '../files/importRecord';
 import { parseFields } from '../files/parseFields';
 import { nightDataSchema } from '../nightBatch';
 import { toRecordedTimestamp } from '../recordedInstant';
-import { ROUNDING_SLACK_MIN } from '../sessionGroups';
+import { ROUNDING_TOLERANCE_MIN } from '../sessionGroups';
 
 const COLUMNS = { ...NIGHT_COLUMNS, start: NIGHT_COLUMNS.bedAt, end: NIGHT_COLUMNS.wakeAt };
 
@@ -44,7 +44,7 @@ function readRow(row: CsvRow): FormatResult {
   if (timeInBedError) return { skipReason: timeInBedError };
   if (getSleepMinutes(fields) < 1) return { skipReason: 'noSleepTime' };
   const elapsedMin = getElapsedMinutes(fields.bedAt, fields.wakeAt);
-  if (Math.abs(elapsedMin - timeInBedMin) > ROUNDING_SLACK_MIN) {
+  if (Math.abs(elapsedMin - timeInBedMin) > ROUNDING_TOLERANCE_MIN) {
     return { skipReason: 'inconsistentDurations' };
   }
 
