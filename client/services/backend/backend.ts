@@ -55,7 +55,7 @@ export interface Backend {
   ensureIdentity: () => Promise<AuthResult<Identity>>;
   /** An anonymous user becomes the new account, and keeps its UID. */
   signUp: (credentials: Credentials) => Promise<AuthResult<Identity>>;
-  /** An anonymous user is deleted once the credentials are accepted. */
+  /** Deletes an anonymous user once the credentials are accepted, and fails if it cannot. */
   signIn: (credentials: Credentials) => Promise<AuthResult<Identity>>;
   sendPasswordReset: (email: string) => Promise<AuthResult<null>>;
   /** Removes the session from the secure store. It needs no network. */

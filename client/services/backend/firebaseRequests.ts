@@ -5,6 +5,7 @@ import {
   sendPasswordResetEmail,
   signInAnonymously,
   signInWithCredential,
+  updateCurrentUser,
   type User,
 } from 'firebase/auth';
 import {
@@ -30,6 +31,7 @@ import {
 import { COLLECTIONS } from '@shared/collections';
 import { profileSchema } from '@shared/profile';
 
+import { deleteAnonymousUser } from './anonymousUser';
 import type { BattleListener, Credentials, Identity } from './backend';
 import type { FirebaseClient } from './firebaseClient';
 import { parseFailure } from './firebaseErrors';
@@ -68,21 +70,16 @@ export async function signIn(
 ): Promise<Identity> {
   const previousUser = auth.currentUser;
   const { user } = await signInWithCredential(auth, EmailAuthProvider.credential(email, password));
-  // The sign-in has succeeded, so a failed clean-up must not report it as failed.
-  if (previousUser?.isAnonymous) await deleteUser(previousUser, functionsUrl).catch(() => null);
+  if (previousUser?.isAnonymous) {
+    try {
+      await deleteAnonymousUser(previousUser, functionsUrl);
+    } catch (error) {
+      // Only its own session can delete the anonymous user, so it is restored for the retry.
+      await updateCurrentUser(auth, previousUser);
+      throw error;
+    }
+  }
   return toIdentity(user);
-}
-
-/** Uses the callable protocol directly, because `httpsCallable` sends the current user's token. */
-async function deleteUser(user: User, functionsUrl: string): Promise<void> {
-  await fetch(`${functionsUrl}/deleteAccount`, {
-    method: 'POST',
-    headers: {
-      Authorization: `Bearer ${await user.getIdToken()}`,
-      'Content-Type': 'application/json',
-    },
-    body: JSON.stringify({ data: {} }),
-  });
 }
 
 export async function sendPasswordReset({ auth }: FirebaseClient, email: string): Promise<null> {
