@@ -55,6 +55,24 @@ test('a stored account without a session is signed out', async () => {
   expect(await readStoredDocument(app, accountDocument)).toBeNull();
 });
 
+test('an anonymous session survives the sign-out of a stored account', async () => {
+  const { context, backend } = await startSignedIn();
+  await backend.signOut();
+  const { data: anonymousIdentity } = await backend.ensureIdentity();
+
+  await reconcileSession(context);
+
+  expect(await backend.getIdentity()).toEqual(anonymousIdentity);
+});
+
+test('an account is not reported as deleted through an anonymous session', async () => {
+  const { context, backend } = await startSignedIn();
+  await backend.signOut();
+  await backend.ensureIdentity();
+
+  expect(await deleteServerData(context)).toEqual({ error: 'signInRequired' });
+});
+
 test('a repeated server deletion succeeds', async () => {
   const { context } = await startSignedIn();
   await deleteServerData(context);

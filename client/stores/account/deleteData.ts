@@ -12,7 +12,8 @@ export async function deleteServerData({
 }: AppContext): Promise<CallResult<'deleteAccount'>> {
   const account = await database.runTransaction(({ read }) => read(accountDocument));
   const identity = await backend.getIdentity();
-  if (!identity) return account ? { error: 'signInRequired' } : { data: null };
+  if (account && account.uid !== identity?.uid) return { error: 'signInRequired' };
+  if (!identity) return { data: null };
 
   // Not `callServer`: its sign-out would make a retry skip the server and report success.
   const result = await backend.callFunction('deleteAccount', {});

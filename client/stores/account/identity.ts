@@ -8,13 +8,17 @@ import { entitlementDocument } from '../premium/entitlement';
 /** The refusals after which the session can never succeed again. */
 const SESSION_REFUSALS: string[] = ['signInRequired', 'accountDeleted', 'accountDisabled'];
 
-/** Keeps nights, rewards and queued scores. The account's battles are hidden until it returns. */
-export async function signOut({ services, database }: AppContext): Promise<void> {
-  await services.backend.signOut();
-  await database.runTransaction(async ({ update }) => {
+export function clearStoredAccount({ database }: AppContext): Promise<void> {
+  return database.runTransaction(async ({ update }) => {
     await update(accountDocument, () => null);
     await update(sentReceiptDocument, () => null);
   });
+}
+
+/** Keeps nights, rewards and queued scores. The account's battles are hidden until it returns. */
+export async function signOut(context: AppContext): Promise<void> {
+  await context.services.backend.signOut();
+  await clearStoredAccount(context);
 }
 
 /** Calls the function `name` with the current session, and signs out when that has ended. */

@@ -2,7 +2,7 @@ import type { AuthResult, BackendFailure, Credentials, Identity } from '@/servic
 import type { Result } from '@shared/callables';
 
 import { accountDocument, type Account } from './accountDocuments';
-import { signOut } from './identity';
+import { clearStoredAccount } from './identity';
 import type { AppContext } from '../appContext';
 
 async function storeAccount({ database }: AppContext, account: Account): Promise<Account> {
@@ -75,7 +75,8 @@ export async function reconcileSession(context: AppContext): Promise<Account | n
   const identity = await context.services.backend.getIdentity();
   const stored = await context.database.runTransaction(({ read }) => read(accountDocument));
   if (!identity?.email) {
-    if (stored) await signOut(context);
+    // An anonymous session stays, because its user cannot be deleted without it.
+    if (stored) await clearStoredAccount(context);
     return null;
   }
   const { uid, email } = identity;
