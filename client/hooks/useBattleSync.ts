@@ -39,7 +39,10 @@ export function useBattleSync(): void {
   const uid = useAccount()?.uid;
   const now = useEnvironment((environment) => environment.now);
   const isOnline = useIsOnline();
-  useBattleSubscription(useOpenBattles().length > 0);
+  // After a sign-in the stored list can lack battles that were started on another phone.
+  const [wasSignedOut, setWasSignedOut] = useState(false);
+  if (uid === undefined && !wasSignedOut) setWasSignedOut(true);
+  useBattleSubscription(useOpenBattles().length > 0 || wasSignedOut);
 
   const queue = useLoadedValue(scoreQueueDocument);
   const hasUploads = uid !== undefined && listUploadableScores(queue, uid, now).length > 0;

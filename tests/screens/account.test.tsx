@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { accountDocument } from '@/stores/account/accountDocuments';
-import { FAKE_PASSWORD } from '@dev/scenarios/battleScenarios';
+import { getBattlesDocument } from '@/stores/battles/battleDocuments';
+import { addFakeBattle, FAKE_PASSWORD } from '@dev/scenarios/battleScenarios';
 import {
   fillFields,
   launchWithBattles,
@@ -68,6 +69,20 @@ describe('signing in', () => {
     await press('Try again');
 
     expect(await screen.findByLabelText('Sam, sam@example.com')).toBeOnTheScreen();
+  });
+
+  test('a sign-in from Settings loads a battle that was started on another phone', async () => {
+    const app = await launchApp();
+    const credentials = { email: 'sam@example.com', password: FAKE_PASSWORD };
+    const { uid } = app.services.backend.server.createAccount(credentials).data;
+    addFakeBattle(app.services, { nights: 3 }, uid);
+    await openSignIn();
+
+    await fillFields({ Email: credentials.email, Password: credentials.password });
+    await press('Sign in');
+    await screen.findByLabelText('Sign out');
+
+    expect(await readStoredDocument(app, getBattlesDocument(uid, 'open'))).toHaveLength(1);
   });
 
   test('a password reset uses the address that was already typed', async () => {

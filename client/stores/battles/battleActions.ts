@@ -10,10 +10,12 @@ import { accountDocument, sentReceiptDocument } from '../account/accountDocument
 import { callServer, callWithIdentity, sendReceipt } from '../account/identity';
 import type { AppContext } from '../appContext';
 
+/** Ignores a response that arrives after another user has signed in. */
 function storeBattle({ database, services }: AppContext, battle: Battle): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const uid = (await transaction.read(accountDocument))?.uid;
-    if (uid) await putBattle(transaction, uid, battle, services.clock.getCurrentTime());
+    if (!uid || !battle.participantUids.includes(uid)) return;
+    await putBattle(transaction, uid, battle, services.clock.getCurrentTime());
   });
 }
 

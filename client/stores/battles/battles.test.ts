@@ -3,17 +3,21 @@ import { startHeadlessApp } from '@dev/scenarios/seedScenario';
 import { buildNight } from '@tests/support/builders';
 import { createTestPhone, readRewardTotals, readStoredDocument } from '@tests/support/headlessApp';
 
+import { createBattle } from './battleActions';
 import { getBattlesDocument, scoreQueueDocument } from './battleDocuments';
 import { countDueScores } from './queueScores';
 import { storeBattleList } from './storeBattles';
 import { uploadScores } from './uploadScores';
 import { startBattle } from '../../../server/battles/transitions';
 import { signOut } from '../account/identity';
+import { reconcileSession } from '../account/session';
+import { isPerPhoneKey } from '../backup/backupRegistry';
 import { deleteNight, saveNight } from '../nights/nightActions';
 import { putNight } from '../nights/nightDocuments';
 
 const UID = 'user-1';
 const LIVE_BATTLE = { nights: 3, daysAgo: 1 };
+const CREATE_REQUEST = { requestId: '00000000-0000-4000-8000-000000000000', nights: 3 };
 const WON_BATTLE = { nights: 1, daysAgo: 3, ownScores: [90], rivalScores: [80] };
 
 async function startWithBattles(battles, options) {
@@ -148,6 +152,20 @@ describe('uploading', () => {
     expect(app.backend.calls).toEqual([]);
   });
 
+  test('an upload stops when another user signs in between two scores', async () => {
+    const app = await startWithBattles([LIVE_BATTLE, LIVE_BATTLE]);
+    await app.logNight();
+    const { submitScore } = app.backend.handlers;
+    app.backend.handlers.submitScore = async (request, caller) => {
+      await signInFakeUser(app.backend, 'Alex');
+      return submitScore(request, caller);
+    };
+
+    await uploadScores(app.context);
+
+    expect(await app.readQueue()).toMatchObject([{ rejection: null }]);
+  });
+
   test('the score uploads when its user signs in again', async () => {
     const app = await startWithBattles([LIVE_BATTLE]);
     await app.logNight();
@@ -171,6 +189,40 @@ describe('storing', () => {
 
     const [battle] = await readStoredDocument(app, getBattlesDocument(UID, 'open'));
     expect(battle.scores[UID]).toEqual([96, null, null]);
+  });
+
+  test('a replayed list does not remove a battle that was created since', async () => {
+    const app = await startWithBattles([]);
+    await storeBattleList(app.context, UID, []);
+    await createBattle(app.context, CREATE_REQUEST);
+
+    await storeBattleList(app.context, UID, []);
+
+    expect(await readStoredDocument(app, getBattlesDocument(UID, 'open'))).toHaveLength(1);
+  });
+
+  test('a late response is not stored for the next user', async () => {
+    const app = await startWithBattles([]);
+    const respond = app.backend.handlers.createBattle;
+    app.backend.handlers.createBattle = async (request, caller) => {
+      await signInFakeUser(app.backend, 'Alex');
+      await reconcileSession(app.context);
+      return respond(request, caller);
+    };
+
+    await createBattle(app.context, CREATE_REQUEST);
+
+    const { uid } = await app.backend.getIdentity();
+    expect(await readStoredDocument(app, getBattlesDocument(uid, 'open'))).toEqual([]);
+  });
+
+  test('a win that a restored backup lacks is rewarded again', async () => {
+    const app = await startWithBattles([WON_BATTLE]);
+    await app.context.database.replaceAll({}, isPerPhoneKey);
+
+    await storeBattleList(await startHeadlessApp(app.services), UID, app.listServerBattles());
+
+    expect(await readRewardTotals(app)).toMatchObject({ xp: 100, stardust: 20 });
   });
 
   test('a deleted battle takes its queued score with it', async () => {

@@ -9,6 +9,9 @@ import type { AppContext } from '../appContext';
 import type { StoredDocument, Transaction } from '../persistence/storedDocument';
 import { grantRewards } from '../rewards/grantRewards';
 
+/** The UID and battle IDs of the last list that each database stored since the app started. */
+const lastListKeys = new WeakMap<AppContext['database'], string>();
+
 async function readBattles({ read }: Transaction, uid: string): Promise<Battle[]> {
   const openBattles = await read(getBattlesDocument(uid, 'open'));
   return [...openBattles, ...(await read(getBattlesDocument(uid, 'ended')))];
@@ -46,8 +49,8 @@ async function replaceBattles(
     battles.filter((battle) => !isBattleOpen(battle)),
   );
 
-  const changedBattles = battles.filter((battle) => battle !== storedById.get(battle.id));
-  await grantRewards(transaction, listWinRewards(changedBattles, uid), now);
+  // Unchanged battles too: restoring a backup replaces the rewards and keeps the battles.
+  await grantRewards(transaction, listWinRewards(battles, uid), now);
 
   await updateList(transaction, scoreQueueDocument, (queue) =>
     queue.filter((entry) => entry.uid !== uid || battles.some(({ id }) => id === entry.battleId)),
@@ -55,15 +58,26 @@ async function replaceBattles(
   await queueScores(transaction, now);
 }
 
-/** Stores the server's whole list. A battle that is missing from it has been deleted. */
-export function storeBattleList(
+/**
+ * Stores the server's whole list. A battle that is missing from it has been deleted, unless the
+ * list repeats the last one: Firestore replays that to each new listener, and it can predate a
+ * battle that `putBattle` has stored.
+ */
+export async function storeBattleList(
   { database, services }: AppContext,
   uid: string,
   battles: Battle[],
 ): Promise<void> {
-  return database.runTransaction((transaction) =>
-    replaceBattles(transaction, uid, battles, services.clock.getCurrentTime()),
-  );
+  const listedIds = new Set(battles.map(({ id }) => id));
+  const listKey = [uid, ...listedIds].join();
+  await database.runTransaction(async (transaction) => {
+    const isReplay = lastListKeys.get(database) === listKey;
+    const storedBattles = isReplay ? await readBattles(transaction, uid) : [];
+    const unlistedBattles = storedBattles.filter(({ id }) => !listedIds.has(id));
+    const now = services.clock.getCurrentTime();
+    await replaceBattles(transaction, uid, [...battles, ...unlistedBattles], now);
+  });
+  lastListKeys.set(database, listKey);
 }
 
 /** Stores one battle that a function returned, so that it shows without waiting for a snapshot. */

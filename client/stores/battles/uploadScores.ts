@@ -16,7 +16,6 @@ import type { AppContext } from '../appContext';
  * accepts or rejects it, and the server accepts a repeat, so overlapping calls are harmless.
  */
 export async function uploadScores(context: AppContext): Promise<void> {
-  // A score must never be sent with another user's session, which the server would reject.
   const account = await reconcileSession(context);
   if (!account) return;
 
@@ -28,7 +27,10 @@ export async function uploadScores(context: AppContext): Promise<void> {
     const entry = listUploadableScores(queue, account.uid, now).find(
       (queued) => !attemptedScores.some((attempted) => hasSameKey(attempted, queued)),
     );
-    if (!entry || !(await uploadScore(context, entry))) return;
+    // With another user's session the server would reject the score, or count it as theirs.
+    const identity = await context.services.backend.getIdentity();
+    if (!entry || entry.uid !== identity?.uid) return;
+    if (!(await uploadScore(context, entry))) return;
     attemptedScores.push(entry);
   }
 }
