@@ -31,7 +31,7 @@ export function formatDeadline(instant: string, formatter: DateFormatter): strin
 export function describeProgress(view: BattleView, now: Date, formatter: DateFormatter): string {
   const { battle, rounds, startedNightCount, isOverdue } = view;
   const firstDate = rounds[0]?.own.date;
-  if (!firstDate) return isOverdue ? 'Invite has run out' : 'Waiting for a friend';
+  if (!firstDate) return isOverdue ? 'Invite expired' : 'Waiting for a friend';
   if (isOverdue) return 'Counting the scores';
   if (startedNightCount > 0) return `Night ${startedNightCount} of ${battle.nights}`;
   const isTomorrow = countDaysBetween(toCalendarDate(now), firstDate) === 1;

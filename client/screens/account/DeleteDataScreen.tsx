@@ -141,7 +141,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
         />
       </Surface>
       {!account && isBackendAvailable && (
-        <Footnote>Have an account? Sign in first, and it is deleted too.</Footnote>
+        <Footnote>Have an account? Sign in first to delete it too.</Footnote>
       )}
       <Footnote>
         Files you exported and the data in your health app stay. A subscription continues until you

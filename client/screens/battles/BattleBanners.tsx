@@ -13,7 +13,7 @@ export function SyncBanner({ status, retry }: BattleSubscription): ReactNode {
   if (status === 'connecting' || status === 'live') return null;
   if (status === 'offline') {
     return (
-      <Banner tone="warning" icon="wifi-off" message="You’re offline. Scores may be behind." />
+      <Banner tone="warning" icon="wifi-off" message="You’re offline. Scores may be out of date." />
     );
   }
   return (

@@ -72,7 +72,7 @@ export function LiveBattle({ view, banner }: BattleStageProps): ReactNode {
   );
   const queueText = describeQueue(view, formatter);
   const stepText = countsAt
-    ? `Your synced night counts once you open its review, or from ${formatDeadline(countsAt, formatter)}.`
+    ? `Your synced night counts once you review it, or when you open Duskwell after ${formatDeadline(countsAt, formatter)}.`
     : describeNextStep(view, formatter);
 
   return (

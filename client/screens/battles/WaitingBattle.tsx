@@ -71,7 +71,7 @@ export function WaitingBattle({ view, banner }: BattleStageProps): ReactNode {
           <ListRow
             icon="link"
             title="Invite link"
-            subtitle="The first to accept it plays"
+            subtitle="Only one friend can accept it"
             accessory={
               <AppText variant="detailBold" color={palette.action}>
                 Copy
