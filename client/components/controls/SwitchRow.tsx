@@ -16,6 +16,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       accessory={
         <Switch
+          accessible
           accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}

@@ -27,6 +27,7 @@ export async function erasePhone(context: AppContext): Promise<void> {
   await services.backend.signOut();
   for (const kind of reminderKindSchema.options) await services.notifier.cancel(kind);
   await services.shareSheet.removeTemporaryFiles();
+  await services.filePicker.removeTemporaryFiles();
   await database.eraseAll();
   // After the database, so that the watch sync cannot publish the summary again.
   await clearWatchSummary(context);
