@@ -45,14 +45,12 @@ test('History pages back through the months as it scrolls', async () => {
   const oldestNight = page.getByRole('button', { name: /^Sat,? 15 Aug, score/ });
 
   await page.getByTestId('history-list').hover();
-  for (
-    let scrollCount = 0;
-    scrollCount < 200 && !(await oldestNight.isVisible());
-    scrollCount += 1
-  ) {
+  let hasReachedOldest = false;
+  for (let scrollCount = 0; scrollCount < 200 && !hasReachedOldest; scrollCount += 1) {
     await page.mouse.wheel(0, 700);
     await page.waitForTimeout(100);
+    hasReachedOldest = await oldestNight.isVisible();
   }
 
-  expect(await oldestNight.isVisible()).toBe(true);
+  expect(hasReachedOldest).toBe(true);
 });

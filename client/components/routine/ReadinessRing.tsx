@@ -40,13 +40,13 @@ export function ReadinessRing({ day, size, children }: ReadinessRingProps): Reac
   };
 
   const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useIncreaseEffect(useValueWhileFocused(countClosedArcs(day)), () => {
     scale.set(withSequence(withTiming(1.07, { duration: motion.entranceMs }), withSpring(1)));
   });
 
   return (
-    <Animated.View testID={`ring-${ringSkin}`} style={[{ width: size, height: size }, pulseStyle]}>
+    <Animated.View testID={`ring-${ringSkin}`} style={[{ width: size, height: size }, scaleStyle]}>
       <RingArt skin={RING_SKINS[ringSkin]} fractions={fractions} size={size} />
       <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
     </Animated.View>

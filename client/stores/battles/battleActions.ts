@@ -96,15 +96,15 @@ export async function forfeitBattle(
   );
 }
 
-function getInviteLink({ services }: AppContext, battle: Battle): string {
+function createInviteUrl({ services }: AppContext, battle: Battle): string {
   return buildInvitePageLink(services.backend.functionsUrl ?? '', battle.id);
 }
 
 export function shareInvite(context: AppContext, battle: Battle): Promise<void> {
-  const message = createInviteMessage(battle.nights, getInviteLink(context, battle));
+  const message = createInviteMessage(battle.nights, createInviteUrl(context, battle));
   return context.services.shareSheet.shareText(message);
 }
 
 export function copyInviteLink(context: AppContext, battle: Battle): Promise<void> {
-  return context.services.clipboard.writeText(getInviteLink(context, battle));
+  return context.services.clipboard.writeText(createInviteUrl(context, battle));
 }
