@@ -26,11 +26,13 @@ const FONTS = {
 
 interface AppProps {
   services: AppServices;
+  /** Rendered over the app, inside its providers. */
+  children?: ReactNode;
 }
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: AppProps): ReactNode {
+export function App({ services, children }: AppProps): ReactNode {
   const [sessionKey, restartApp] = useReducer((key: number) => key + 1, 0);
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -39,6 +41,7 @@ export function App({ services }: AppProps): ReactNode {
           <ErrorBoundary FallbackComponent={FatalErrorScreen} onError={() => SplashScreen.hide()}>
             <AppSession key={sessionKey} services={services} restartApp={restartApp} />
           </ErrorBoundary>
+          {children}
           <StatusBar style="light" />
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -15,7 +15,9 @@ export function DevApp(): ReactNode {
   return (
     <View style={styles.root}>
       {isRunning ? (
-        <App key={launchCount} services={appServices} />
+        <App key={launchCount} services={appServices}>
+          {isMenuOpen && <DevMenu onClose={() => setIsMenuOpen(false)} />}
+        </App>
       ) : (
         <ActivityIndicator color={palette.action} style={styles.root} />
       )}
@@ -29,7 +31,6 @@ export function DevApp(): ReactNode {
       >
         <Icon name="tool" size={12} color={palette.textSecondary} />
       </Pressable>
-      {isMenuOpen && <DevMenu onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }

@@ -1,7 +1,5 @@
 import { addHours } from 'date-fns/addHours';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ChoiceGroup } from '@/components/controls/ChoiceGroup';
@@ -65,74 +63,69 @@ export function DevMenu({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <SafeAreaProvider style={StyleSheet.absoluteFill}>
-      <Sheet title="Dev menu" onClose={onClose}>
-        {renderCommands(
-          'Scenario',
-          [
-            ['freshInstall', () => loadScenario(null)],
-            ...Object.entries(SCENARIOS).map(([name, scenario]): [string, () => unknown] => [
-              name,
-              () => loadScenario(scenario),
-            ]),
-          ],
-          'Replaces all data.',
-        )}
-        {renderCommands(
-          'Clock',
-          [
-            ...Object.entries(CLOCK_STEP_HOURS).map(([name, hours]): [string, () => unknown] => [
-              name,
-              () => setTime(addHours(now, hours)),
-            ]),
-            ['Real time', () => setTime(new Date())],
-          ],
-          now.toLocaleString(),
-        )}
-        {renderCommands(
-          'Tap a reminder',
-          reminderKindSchema.options.map((kind) => [
-            kind,
-            () => services.notifier.simulateTap(kind),
+    <Sheet title="Dev menu" onClose={onClose}>
+      {renderCommands(
+        'Scenario',
+        [
+          ['freshInstall', () => loadScenario(null)],
+          ...Object.entries(SCENARIOS).map(([name, scenario]): [string, () => unknown] => [
+            name,
+            () => loadScenario(scenario),
           ]),
-          `Scheduled: ${scheduled.map(({ kind, time }) => `${kind} ${time}`).join(', ') || 'none'}`,
-        )}
-        {renderSetting('watchStatus', ['noWatch', 'appNotInstalled', 'outOfRange', 'connected'])}
-        {renderCommands(
-          'Do on the watch',
-          watchActivitySchema.options.map((kind) => [kind, () => services.watch.sendCommand(kind)]),
-          'Set watchStatus to connected first.',
-        )}
-        {renderCommands('App', [
-          ['Restart', () => restart()],
-          ['Remove subscription', () => restart(async () => settings.setState({ purchase: null }))],
-        ])}
-        {renderCommands(
-          'Test login',
-          TEST_LOGINS.map((name) => [name, () => restart(() => backends.signInTestUser(name))]),
-        )}
-        {renderCommands(
-          'Backend',
-          (['dev', 'fake', 'none'] as const).map((backend) => [
-            backend,
-            () => restart(async () => settings.setState({ backend })),
+        ],
+        'Replaces all data.',
+      )}
+      {renderCommands(
+        'Clock',
+        [
+          ...Object.entries(CLOCK_STEP_HOURS).map(([name, hours]): [string, () => unknown] => [
+            name,
+            () => setTime(addHours(now, hours)),
           ]),
-          `Now: ${state.backend}`,
-        )}
-        {renderSetting('network', ['online', 'offline', 'timeout', 'serverFault', 'pending'])}
-        {renderSetting('billingBehavior', [
-          'succeed',
-          'cancel',
-          'fail',
-          'pending',
-          'offline',
-          'noOffers',
-        ])}
-        {renderSetting('notificationPermission', ['undetermined', 'granted', 'denied'])}
-        {renderSetting('healthAccess', ['granted', 'denied', 'unavailable', 'updateRequired'])}
-        {renderSetting('healthData', ['nights', 'lowOxygen', 'slow', 'none', 'fail'])}
-        {renderSetting('storageFault', ['none', 'writes', 'reads'])}
-      </Sheet>
-    </SafeAreaProvider>
+          ['Real time', () => setTime(new Date())],
+        ],
+        now.toLocaleString(),
+      )}
+      {renderCommands(
+        'Tap a reminder',
+        reminderKindSchema.options.map((kind) => [kind, () => services.notifier.simulateTap(kind)]),
+        `Scheduled: ${scheduled.map(({ kind, time }) => `${kind} ${time}`).join(', ') || 'none'}`,
+      )}
+      {renderSetting('watchStatus', ['noWatch', 'appNotInstalled', 'outOfRange', 'connected'])}
+      {renderCommands(
+        'Do on the watch',
+        watchActivitySchema.options.map((kind) => [kind, () => services.watch.sendCommand(kind)]),
+        'Set watchStatus to connected first.',
+      )}
+      {renderCommands('App', [
+        ['Restart', () => restart()],
+        ['Remove subscription', () => restart(async () => settings.setState({ purchase: null }))],
+      ])}
+      {renderCommands(
+        'Test login',
+        TEST_LOGINS.map((name) => [name, () => restart(() => backends.signInTestUser(name))]),
+      )}
+      {renderCommands(
+        'Backend',
+        (['dev', 'fake', 'none'] as const).map((backend) => [
+          backend,
+          () => restart(async () => settings.setState({ backend })),
+        ]),
+        `Now: ${state.backend}`,
+      )}
+      {renderSetting('network', ['online', 'offline', 'timeout', 'serverFault', 'pending'])}
+      {renderSetting('billingBehavior', [
+        'succeed',
+        'cancel',
+        'fail',
+        'pending',
+        'offline',
+        'noOffers',
+      ])}
+      {renderSetting('notificationPermission', ['undetermined', 'granted', 'denied'])}
+      {renderSetting('healthAccess', ['granted', 'denied', 'unavailable', 'updateRequired'])}
+      {renderSetting('healthData', ['nights', 'lowOxygen', 'slow', 'none', 'fail'])}
+      {renderSetting('storageFault', ['none', 'writes', 'reads'])}
+    </Sheet>
   );
 }

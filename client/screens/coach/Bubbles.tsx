@@ -97,7 +97,7 @@ export function ReplyBubble({ content }: { content: ReplyContent }): ReactNode {
 export function TypingBubble(): ReactNode {
   return (
     <Row style={[styles.bubble, styles.coach]} accessible aria-label="The coach is writing">
-      <ActivityIndicator size="small" color={palette.coach} />
+      <ActivityIndicator size="small" color={palette.coach} aria-hidden />
       <AppText variant="detail" color={palette.textSecondary}>
         Looking at your nights…
       </AppText>

@@ -44,7 +44,7 @@ export function DataSourceScreen({ navigation }: ScreenProps<'DataSource'>): Rea
                 subtitle={lastSyncText}
                 accessory={
                   isSyncing ? (
-                    <ActivityIndicator color={palette.action} />
+                    <ActivityIndicator color={palette.action} aria-hidden />
                   ) : (
                     <Icon name="refresh-cw" size={18} color={palette.textMuted} />
                   )

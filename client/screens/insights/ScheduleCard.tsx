@@ -93,6 +93,7 @@ export function ScheduleCard({ trends }: { trends: Trends }): ReactNode {
           {buckets.map((bucket, index) => (
             <Pressable
               key={bucket.startDate}
+              testID="chart-column"
               role="button"
               aria-label={`${formatBucketName(trends, bucket, formatter)}, ${describeBucket(trends, index, formatter)}`}
               disabled={bucket.nightIds.length === 0}

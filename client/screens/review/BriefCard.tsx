@@ -69,7 +69,7 @@ export function BriefCard({ night, baseline, storedBrief }: BriefCardProps): Rea
       )}
       {isWaiting ? (
         <Row>
-          <ActivityIndicator size="small" color={palette.coach} />
+          <ActivityIndicator size="small" color={palette.coach} aria-hidden />
           <AppText variant="detail" color={palette.textSecondary}>
             Asking the cloud coach…
           </AppText>

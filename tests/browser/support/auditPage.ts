@@ -13,9 +13,13 @@ const AXE_RULES = [
 
 const MIN_TARGET_SIZE = 44;
 
-/** Runs in the page. A switch is left out, because the phone's own control sets its size. */
+/**
+ * Runs in the page. Two controls are left out: a switch, whose size the phone sets, and a chart's
+ * column, whose night is also reached through full-size controls (the stepper, or History).
+ */
 const FIND_CONTROL_FAULTS = `[...document.querySelectorAll('[tabindex="0"], button, input:not([role=switch]), textarea')]
   .filter((element) => element.checkVisibility() && element.getAttribute('role') !== 'dialog')
+  .filter((element) => element.dataset.testid !== 'chart-column')
   .filter((element) => element.offsetWidth > 0 && element.offsetHeight > 0)
   .flatMap((element) => {
     const name = element.ariaLabel ?? element.textContent;
