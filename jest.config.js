@@ -38,7 +38,8 @@ function createPhoneProject(platform) {
 process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first test that opens a lazy screen also compiles its libraries.
+  testTimeout: 300_000,
   projects: [
     {
       ...nodeProject,
