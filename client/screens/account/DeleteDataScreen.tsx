@@ -71,7 +71,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
   const deleting = useRequest(deleteServerData, () => erasing.run());
   const isBusy = deleting.isPending || erasing.isPending;
 
-  function confirm(): void {
+  function confirmDeletion(): void {
     setConfirmation(null);
     if (confirmation === 'everything') deleting.run();
     else erasing.run();
@@ -151,7 +151,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
         <ConfirmSheet
           {...CONFIRMATIONS[confirmation]}
           cancelLabel="Cancel"
-          onConfirm={confirm}
+          onConfirm={confirmDeletion}
           onCancel={() => setConfirmation(null)}
         />
       )}

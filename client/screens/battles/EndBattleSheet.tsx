@@ -20,7 +20,7 @@ interface EndBattleSheetProps {
 
 /** Confirms a withdrawal, decline or forfeit, and stays open until the server has answered. */
 export function EndBattleSheet({ request, ...props }: EndBattleSheetProps): ReactNode {
-  function cancel(): void {
+  function dismissSheet(): void {
     request.clearError();
     props.onCancel();
   }
@@ -28,10 +28,10 @@ export function EndBattleSheet({ request, ...props }: EndBattleSheetProps): Reac
   return (
     <Sheet
       title={props.title}
-      onClose={cancel}
+      onClose={dismissSheet}
       footer={
         <>
-          <ActionButton label={props.cancelLabel} variant="secondary" onPress={cancel} />
+          <ActionButton label={props.cancelLabel} variant="secondary" onPress={dismissSheet} />
           <ActionButton
             label={props.confirmLabel}
             variant="destructive"

@@ -83,8 +83,8 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
   // Sleep tips would be out of place under an urgent reply.
   const showsSuggestions = messages.length > 0 && !messages[0]?.content?.question.emergencyKind;
 
-  function send(text: string): void {
-    sending.send(text);
+  function sendQuestion(text: string): void {
+    sending.sendMessage(text);
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -130,7 +130,11 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
           // The list passes this element the style that undoes its inversion.
           ListEmptyComponent: (
             <View style={styles.empty}>
-              <Welcome questions={questions} hasNights={data.nights.length > 0} onSelect={send} />
+              <Welcome
+                questions={questions}
+                hasNights={data.nights.length > 0}
+                onSelect={sendQuestion}
+              />
             </View>
           ),
         }}
@@ -139,10 +143,14 @@ export function Conversation({ data, history, sending }: ConversationProps): Rea
         renderFooter={() => <SendingState sending={sending} />}
         renderChatFooter={() =>
           showsSuggestions && (
-            <SuggestionChips questions={questions} isDisabled={sending.isPending} onSelect={send} />
+            <SuggestionChips
+              questions={questions}
+              isDisabled={sending.isPending}
+              onSelect={sendQuestion}
+            />
           )
         }
-        renderInputToolbar={() => <Composer isBusy={sending.isPending} onSend={send} />}
+        renderInputToolbar={() => <Composer isBusy={sending.isPending} onSend={sendQuestion} />}
       />
     </View>
   );

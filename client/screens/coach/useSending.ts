@@ -11,7 +11,7 @@ export interface Sending {
   outgoing: OutgoingMessage | null;
   isPending: boolean;
   hasFailed: boolean;
-  send: (text: string) => void;
+  sendMessage: (text: string) => void;
   retry: () => void;
 }
 
@@ -25,11 +25,11 @@ export function useSending(): Sending {
     },
   });
 
-  function send(text: string): void {
+  function sendMessage(text: string): void {
     const message = { id: createId(), text };
     setOutgoing(message);
     run(message);
   }
 
-  return { outgoing, isPending, hasFailed, send, retry: () => outgoing && run(outgoing) };
+  return { outgoing, isPending, hasFailed, sendMessage, retry: () => outgoing && run(outgoing) };
 }
