@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Camera } from './screenshotFlow';
 
 /** Lets a sheet's fade and a resize finish. */
-const SETTLE_MS = 450;
+export const SETTLE_MS = 450;
 
 interface CameraOptions {
   /** Returns the file for the next screenshot. */
@@ -12,21 +12,21 @@ interface CameraOptions {
 }
 
 export function createCamera(page: Page, { getPath, textScale }: CameraOptions): Camera {
-  async function settle(): Promise<void> {
+  async function waitForLayout(): Promise<void> {
     await page.waitForTimeout(SETTLE_MS);
     if (textScale !== 1) await page.evaluate(scaleText, textScale);
   }
 
   async function capture(name: string): Promise<void> {
     const path = getPath(name);
-    await settle();
+    await waitForLayout();
     await page.screenshot({ path });
   }
 
   async function captureFullHeight(name: string): Promise<void> {
     const viewport = page.viewportSize();
     if (!viewport) throw new Error('The page has no viewport.');
-    await settle();
+    await waitForLayout();
     const overflow = await page.evaluate(measureOverflow);
     await page.setViewportSize({ ...viewport, height: viewport.height + overflow });
     await capture(name);

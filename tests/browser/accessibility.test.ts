@@ -1,12 +1,11 @@
 import { openPhone } from '@dev/preview/previewPhone';
+import { SETTLE_MS } from '@dev/screenshots/camera';
 import { listFlowGroups, loadFlows } from '@dev/screenshots/flowGroups';
 
 import { auditPage } from './support/auditPage';
 import { setUpPreviewServer } from './support/setUpPreviewServer';
 
 const GROUP_TIMEOUT_MS = 900_000;
-/** Lets a sheet finish fading in, so that its colours are final. */
-const SETTLE_MS = 450;
 
 const getServer = setUpPreviewServer();
 

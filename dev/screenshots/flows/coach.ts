@@ -1,3 +1,5 @@
+import { MAX_EXCHANGES_PER_MONTH } from '@/stores/coach/chatHistory';
+
 import type { PreviewPhone } from '../../preview/previewPhone';
 import { SCENARIOS } from '../../scenarios/scenarios';
 import type { ScreenshotFlow } from '../screenshotFlow';
@@ -19,6 +21,33 @@ async function openBrief({ page, press }: PreviewPhone): Promise<void> {
   await press('Today');
   await press(/^Last night/);
   await page.getByTestId('brief-text').evaluate((text) => text.scrollIntoView({ block: 'center' }));
+}
+
+/** Copies the month's first exchange until the month is at its limit. */
+async function fillMonth({ page }: PreviewPhone): Promise<void> {
+  const key = 'duskwell/1/coachExchanges/2027-01';
+  const storedText = await page.evaluate((name) => devControls.services.storage.getItem(name), key);
+  const [exchange] = JSON.parse(storedText ?? '[]') as object[];
+  const exchanges = Array.from({ length: MAX_EXCHANGES_PER_MONTH }, (_, index) => ({
+    ...exchange,
+    id: `${index}`,
+  }));
+  await page.evaluate((entry) => devControls.services.storage.setItem(entry.key, entry.text), {
+    key,
+    text: JSON.stringify(exchanges),
+  });
+}
+
+/** The list renders more messages as it scrolls, which moves its top until the first one is in. */
+async function scrollToOldestMessage({ page }: PreviewPhone): Promise<void> {
+  const caption = page.getByText(/^The chat keeps your latest/);
+  const dayLabel = page.getByText('Today', { exact: true }).filter({ visible: true });
+  // The tab bar has the same word.
+  for (let scrollCount = 0; scrollCount < 100 && (await dayLabel.count()) < 2; scrollCount += 1) {
+    await caption.evaluate((text) => text.scrollIntoView());
+    await page.waitForTimeout(100);
+  }
+  await caption.evaluate((text) => text.scrollIntoView({ block: 'center' }));
 }
 
 export const flows: ScreenshotFlow[] = [
@@ -131,6 +160,23 @@ export const flows: ScreenshotFlow[] = [
       await press('Coach');
       await press('Cloud');
       await capture('under-18');
+    },
+  },
+  {
+    scenario: SCENARIOS.thirtyNights,
+    settings: { backend: 'none' },
+    async run(phone) {
+      await phone.press('Coach');
+      await ask(phone, 'hello');
+      await phone.waitForText('On this phone');
+      await phone.press('Cloud');
+      await phone.capture('cloud-unavailable');
+      await fillMonth(phone);
+      await phone.restart();
+      await phone.press('Coach');
+      await phone.waitForText('On this phone');
+      await scrollToOldestMessage(phone);
+      await phone.capture('full-month');
     },
   },
 ];

@@ -74,6 +74,8 @@ export const flows: ScreenshotFlow[] = [
       await press(/^Lights off/);
       await press('Lights are going off');
       await restart('2027-01-11T23:05:00+01:00');
+      // This evening reaches level 5, whose sheet would otherwise open during a later step.
+      await press('Keep going');
       await capture('dashboard-bedtime');
       await press(/^Readiness ring/);
       await captureFullHeight('readiness-closed');
